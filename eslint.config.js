@@ -1,0 +1,63 @@
+import expo from 'eslint-config-expo/flat.js';
+import globals from 'globals';
+
+const forbidImports = (group, message) => ({
+  'no-restricted-imports': ['error', { patterns: [{ group, message }] }],
+});
+
+export default [
+  { ignores: ['web-build', '.data', '**/.expo', 'mobile/dist', 'mobile/android', 'mobile/ios'] },
+  ...expo,
+  {
+    settings: { 'import/ignore': ['node_modules'] },
+    rules: {
+      // With no type checker, these two catch a misspelt name before it runs.
+      'no-undef': 'error',
+      'import/named': 'error',
+      'no-unused-vars': ['error', { ignoreRestSiblings: true }],
+      'import/no-cycle': ['error', { ignoreExternal: true }],
+      'import/no-unresolved': ['error', { ignore: ['^#rules$'] }],
+    },
+  },
+  { ignores: ['mobile/**', 'rules/**'], languageOptions: { globals: globals.node } },
+  { files: ['mobile/*.js', 'mobile/testing/**'], languageOptions: { globals: globals.node } },
+  {
+    files: ['mobile/**/*.test.{js,jsx}', 'mobile/testing/**'],
+    languageOptions: { globals: globals.jest },
+  },
+  {
+    files: ['rules/**'],
+    ignores: ['**/*.test.js'],
+    rules: {
+      'no-restricted-imports': [
+        'error',
+        { patterns: [{ regex: '^(?!\\./)', message: 'The rules import nothing.' }] },
+      ],
+      'no-restricted-syntax': [
+        'error',
+        {
+          selector:
+            "NewExpression[callee.name='Date'][arguments.length=0], MemberExpression[object.name='Date'][property.name='now']",
+          message: 'The rules are given the time; they never read a clock.',
+        },
+      ],
+    },
+  },
+  { files: ['server/**'], rules: forbidImports(['**/mobile/**'], 'Share code through rules/.') },
+  {
+    files: ['server/**'],
+    ignores: ['server/stand-in/**', 'server/testing/**', '**/*.test.js'],
+    rules: forbidImports(
+      ['**/mobile/**', '**/stand-in/**'],
+      'The real server imports neither the app nor the stand-in.',
+    ),
+  },
+  { files: ['mobile/**'], rules: forbidImports(['**/server/**'], 'Share code through rules/.') },
+  {
+    files: ['mobile/services/**'],
+    rules: forbidImports(
+      ['**/server/**', 'react', '**/context/**', '**/components/**'],
+      'Services hold no React and no server code.',
+    ),
+  },
+];
