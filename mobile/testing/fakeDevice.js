@@ -1,0 +1,67 @@
+// Each fake has `library`, which replaces an Expo package, and controls for a test beside it.
+
+const secrets = new Map();
+
+export const fakeSecureStore = {
+  reset: () => secrets.clear(),
+  library: {
+    getItemAsync: async (key) => secrets.get(key) ?? null,
+    setItemAsync: async (key, value) => void secrets.set(key, value),
+    deleteItemAsync: async (key) => void secrets.delete(key),
+  },
+};
+
+const networkListeners = new Set();
+let online = true;
+const networkState = () => ({ isConnected: online, isInternetReachable: online });
+
+export const fakeNetwork = {
+  reset: () => {
+    online = true;
+  },
+  setOnline: (value) => {
+    online = value;
+    networkListeners.forEach((listener) => listener(networkState()));
+  },
+  library: {
+    getNetworkStateAsync: async () => networkState(),
+    addNetworkStateListener: (listener) => {
+      networkListeners.add(listener);
+      return { remove: () => networkListeners.delete(listener) };
+    },
+  },
+};
+
+const scheduled = new Map();
+let permission;
+
+export const fakeNotifications = {
+  reset: () => {
+    scheduled.clear();
+    fakeNotifications.setPermission('undetermined');
+  },
+  setPermission: (status, overrides) => {
+    const granted = status === 'granted';
+    permission = { status, granted, canAskAgain: status !== 'denied', ...overrides };
+  },
+  scheduled: () => [...scheduled.values()],
+  library: {
+    __esModule: true,
+    AndroidImportance: { DEFAULT: 5 },
+    SchedulableTriggerInputTypes: { DAILY: 'daily', DATE: 'date' },
+    getPermissionsAsync: async () => permission,
+    // The member says yes whenever the system still lets the app ask.
+    requestPermissionsAsync: async () => {
+      if (permission.canAskAgain) fakeNotifications.setPermission('granted');
+      return permission;
+    },
+    setNotificationChannelAsync: async () => null,
+    scheduleNotificationAsync: async (request) => {
+      scheduled.set(request.identifier, request);
+      return request.identifier;
+    },
+    getAllScheduledNotificationsAsync: async () => fakeNotifications.scheduled(),
+    cancelScheduledNotificationAsync: async (identifier) => void scheduled.delete(identifier),
+    cancelAllScheduledNotificationsAsync: async () => scheduled.clear(),
+  },
+};
