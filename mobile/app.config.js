@@ -84,7 +84,8 @@ module.exports = () => {
         {
           NSHealthShareUsageDescription:
             'Your steps and sleep are added to your daily habits, which you and your gym’s staff can see.',
-          NSHealthUpdateUsageDescription: false,
+          // Never shown, and grants nothing: the App Store rejects a HealthKit upload without it.
+          NSHealthUpdateUsageDescription: 'This app only reads from Health and never writes to it.',
           background: false,
         },
       ],
