@@ -1,0 +1,10 @@
+import { blankHealthDays } from './healthDays';
+
+// A browser has no health store, and no settings page for one. Phones get the .ios.js and
+// .android.js twins.
+export const deviceHealth = {
+  isAvailable: async () => false,
+  connect: async () => false,
+  read: async (dates) => blankHealthDays(dates),
+  openSettings: async () => {},
+};
