@@ -1,0 +1,21 @@
+import { MINUTE_MS } from '#rules';
+import { instant } from '../time.js';
+
+const SWEEP_EVERY_MS = 10 * MINUTE_MS;
+const EXPIRING_TABLES = ['codeChallenges', 'counters', 'tokens', 'lateEntries'];
+
+export const removeExpiredRows = async (db, now) => {
+  for (const table of EXPIRING_TABLES) {
+    await db.deleteFrom(table).where('expiresAt', '<=', instant(now)).execute();
+  }
+};
+
+/** Queries ignore expired rows anyway. This is so that an abandoned sign-up leaves no trace. */
+export const sweepWhileOpen = (app) => {
+  const sweep = () =>
+    removeExpiredRows(app.db, app.clock()).catch(({ code }) =>
+      app.log.error({ code }, 'sweep failed'),
+    );
+  const timer = setInterval(sweep, SWEEP_EVERY_MS).unref();
+  app.addHook('onClose', async () => clearInterval(timer));
+};

@@ -1,0 +1,78 @@
+import { existsSync } from 'node:fs';
+import compress from '@fastify/compress';
+import Fastify from 'fastify';
+import { accountRoutes } from './accounts/routes.js';
+import { dashboardRoutes } from './dashboard/routes.js';
+import { goalRoutes } from './goals/routes.js';
+import { habitRoutes } from './habits/routes.js';
+import { addAccessControl } from './http/access.js';
+import { answerError, answerUnknownRoute, BODY_LIMIT_BYTES } from './http/errors.js';
+import { healthRoutes } from './http/health.js';
+import { WEB_BUILD_FOLDER, webApp } from './http/webApp.js';
+import { membershipRoutes } from './membership/routes.js';
+import { programRoutes } from './program/routes.js';
+import { scoreRoutes } from './scores/routes.js';
+import { sessionRoutes } from './sessions/routes.js';
+import { settingsRoutes } from './settings/routes.js';
+import { staffRoutes } from './staff/routes.js';
+
+const DEFAULT_REQUESTS_PER_MINUTE = 1200;
+const REQUEST_TIMEOUT_MS = 30_000;
+
+const ROUTES = [
+  healthRoutes,
+  accountRoutes,
+  dashboardRoutes,
+  settingsRoutes,
+  membershipRoutes,
+  programRoutes,
+  scoreRoutes,
+  goalRoutes,
+  habitRoutes,
+  sessionRoutes,
+  staffRoutes,
+];
+
+// Many clients name a JSON body on every call, also on one that has none.
+const allowEmptyBodies = (app) => {
+  const parseJson = app.getDefaultJsonParser('error', 'error');
+  app.addContentTypeParser('application/json', { parseAs: 'string' }, (request, body, done) =>
+    body === '' ? done(null) : parseJson(request, body, done),
+  );
+};
+
+/**
+ * The whole server, short of listening. `clock()` gives milliseconds, and `codeSender` is
+ * `{ callingCodes, newCode(), send(phone, text) }`.
+ */
+export const buildServer = ({
+  db,
+  clock,
+  codeSender,
+  isStandIn = false,
+  requestsPerMinute = DEFAULT_REQUESTS_PER_MINUTE,
+  fastifyOptions,
+}) => {
+  const app = Fastify({
+    bodyLimit: BODY_LIMIT_BYTES,
+    requestTimeout: REQUEST_TIMEOUT_MS,
+    ajv: { customOptions: { coerceTypes: false, removeAdditional: false, verbose: true } },
+    frameworkErrors: answerError,
+    ...fastifyOptions,
+  });
+  app.decorate('db', db);
+  app.decorate('clock', clock);
+  app.decorate('codeSender', codeSender);
+  app.decorate('isStandIn', isStandIn);
+  app.setErrorHandler(answerError);
+  app.setNotFoundHandler(answerUnknownRoute);
+  allowEmptyBodies(app);
+
+  app.register(compress, { encodings: ['gzip'], globalDecompression: false });
+  app.register(async (api) => {
+    await addAccessControl(api, { requestsPerMinute });
+    for (const routes of ROUTES) api.register(routes);
+  });
+  if (existsSync(WEB_BUILD_FOLDER)) app.register(webApp);
+  return app;
+};

@@ -1,0 +1,38 @@
+import { MOVEMENTS } from '#rules';
+import { answers, boolean, listOf, movementId, object, string } from '../http/schemas.js';
+import { facilityGuides, facilityTargets } from './content.js';
+import { NETWORK_PROGRAM } from './networkProgram.js';
+import { guide, target } from './schemas.js';
+
+const movement = object({
+  id: movementId,
+  name: string,
+  unit: string,
+  weighted: boolean,
+  description: string,
+  standards: listOf(string),
+});
+
+const movements = MOVEMENTS.map((each) => ({ ...each, ...NETWORK_PROGRAM[each.id] }));
+
+export const programRoutes = async (app) => {
+  app.get(
+    '/guides',
+    {
+      config: { access: 'account' },
+      schema: {
+        summary: "The four movements, with the facility's guides and targets",
+        response: answers({
+          movements: listOf(movement),
+          guides: listOf(guide),
+          targets: listOf(target),
+        }),
+      },
+    },
+    async ({ member }) => ({
+      movements,
+      guides: await facilityGuides(app.db, member.facilityId),
+      targets: await facilityTargets(app.db, member.facilityId),
+    }),
+  );
+};

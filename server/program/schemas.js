@@ -1,0 +1,23 @@
+import { division, movementId, number, object, orNull, string } from '../http/schemas.js';
+
+export const cycle = object({
+  id: string,
+  year: number,
+  quarter: number,
+  startDate: string,
+  endDate: string,
+  benchmarkWeekStart: string,
+  benchmarkWeekEnd: string,
+});
+
+export const lateEntry = object({ userId: string, cycleId: string, expiresAt: string });
+
+export const target = object({
+  movementId,
+  division,
+  targetValue: number,
+  recommendedLoadKg: orNull(number),
+  scalingNotes: string,
+});
+
+export const guide = object({ movementId, division, body: string, updatedAt: orNull(string) });

@@ -1,0 +1,93 @@
+import {
+  checkBenchmarkWeek,
+  checkFilled,
+  checkLoad,
+  checkNumber,
+  GUIDE_LENGTH,
+  movementById,
+  SCALING_NOTES_LENGTH,
+  targetLimit,
+} from '#rules';
+import { enforce } from '../http/refuse.js';
+import {
+  answers,
+  day,
+  division,
+  movementId,
+  number,
+  object,
+  orNull,
+  text,
+} from '../http/schemas.js';
+import { moveBenchmarkWeek, namedCycle } from '../program/calendar.js';
+import { overrideGuide, overrideTarget } from '../program/content.js';
+import { cycle, guide, target } from '../program/schemas.js';
+import { instant } from '../time.js';
+
+const entryParams = object({ movementId, division });
+
+export const staffProgramRoutes = async (app) => {
+  const { db, clock } = app;
+
+  app.put(
+    '/benchmark-weeks/:cycleId',
+    {
+      schema: {
+        summary: "Move the facility's benchmark week within its cycle",
+        params: object({ cycleId: text(64) }),
+        body: object({ benchmarkWeekStart: day, benchmarkWeekEnd: day }),
+        response: answers({ cycle }),
+      },
+    },
+    async ({ member: { facilityId }, params: { cycleId }, body: week }) => {
+      const named = namedCycle(cycleId);
+      enforce(checkBenchmarkWeek(named, week));
+      await moveBenchmarkWeek(db, { facilityId, cycleId, ...week });
+      return { cycle: { ...named, ...week } };
+    },
+  );
+
+  app.put(
+    '/targets/:movementId/:division',
+    {
+      schema: {
+        summary: "Set the facility's own target, load and scaling notes",
+        params: entryParams,
+        body: object({
+          targetValue: number,
+          recommendedLoadKg: orNull(number),
+          scalingNotes: text(SCALING_NOTES_LENGTH),
+        }),
+        response: answers({ target }),
+      },
+    },
+    async ({ member: { facilityId }, params, body }) => {
+      const movement = movementById(params.movementId);
+      enforce(
+        checkNumber(targetLimit(movement), body.targetValue) ??
+          checkLoad(movement, body.recommendedLoadKg),
+      );
+      const saved = { facilityId, ...params, ...body };
+      await overrideTarget(db, saved);
+      return { target: saved };
+    },
+  );
+
+  app.put(
+    '/guides/:movementId/:division',
+    {
+      schema: {
+        summary: "Set the facility's own guide",
+        params: entryParams,
+        body: object({ body: text(GUIDE_LENGTH) }),
+        response: answers({ guide }),
+      },
+    },
+    async ({ member: { facilityId }, params, body: { body } }) => {
+      enforce(checkFilled(body, 'the text of the guide'));
+      const saved = { facilityId, ...params, body, updatedAt: instant(clock()) };
+      await overrideGuide(db, saved);
+      return { guide: saved };
+    },
+  );
+};

@@ -1,0 +1,15 @@
+import { randomUUID } from 'node:crypto';
+import pg from 'pg';
+
+const POSTGRES_URL = process.env.TEST_POSTGRES_URL;
+
+/** With TEST_POSTGRES_URL set, a new database in that cluster; otherwise SQLite in memory. */
+export const emptyDatabaseUrl = async () => {
+  if (!POSTGRES_URL) return ':memory:';
+  const name = `test_${randomUUID().replaceAll('-', '')}`;
+  const admin = new pg.Client(POSTGRES_URL);
+  await admin.connect();
+  await admin.query(`create database ${name}`);
+  await admin.end();
+  return Object.assign(new URL(POSTGRES_URL), { pathname: name }).href;
+};
