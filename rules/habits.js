@@ -74,7 +74,10 @@ export const mergeHabitDay = (day, changes) => {
 
   const entries = Object.entries(changes);
   for (const [field, change] of entries) {
-    if (isSynced(change) && day.source === 'health') apply(field, change, `${field}Synced`);
+    // A device whose health store has no data must not erase the figure of one that has.
+    if (isSynced(change) && change.value !== null && day.source === 'health') {
+      apply(field, change, `${field}Synced`);
+    }
   }
   for (const [field, change] of entries) {
     if (!isSynced(change) && apply(field, change, field) && HEALTH_FIELDS.includes(field)) {

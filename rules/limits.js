@@ -19,7 +19,7 @@ export const targetLimit = (movement) => ({ ...scoreLimit(movement), min: 1 });
 export const rangeOf = ({ min, max, unit }) => `${grouped(min)} to ${grouped(max)} ${unit}`;
 
 export const checkNumber = (limit, value) => {
-  if (value < limit.min || value > limit.max) {
+  if (!(value >= limit.min && value <= limit.max)) {
     return refusal('out_of_range', `${limit.label} must be from ${rangeOf(limit)}.`);
   }
   if (limit.whole && !Number.isInteger(value)) {
@@ -28,18 +28,19 @@ export const checkNumber = (limit, value) => {
   return null;
 };
 
+// The digits and spaces of other keyboards. Normalizing everything would read “3²” as 32.
+const WIDE_FORMS = /[\s\uff00-\uffef]/g;
 const DECIMAL = /^-?(\d+[.,]?\d*|[.,]\d+)$/;
 const THOUSANDS = /^[1-9]\d{0,2}([., ]\d{3})+$/;
 
 /** Reads what a person typed, giving `{ value }` or `{ problem }`. Blank is never zero. */
 export const readNumber = (limit, typed, { optional = false } = {}) => {
-  const text = typed.normalize('NFKC').trim();
+  const text = typed.replace(WIDE_FORMS, (wide) => wide.normalize('NFKC')).trim();
   if (text === '') {
     return optional ? { value: null } : { problem: `Enter a number from ${rangeOf(limit)}.` };
   }
-  // "8,500" can only mean thousands where fractions are not allowed and the limit reaches that far.
-  const plain =
-    limit.whole && limit.max >= 1000 && THOUSANDS.test(text) ? text.replace(/\D/g, '') : text;
+  // "8,500" can only mean thousands where fractions are not allowed.
+  const plain = limit.whole && THOUSANDS.test(text) ? text.replace(/\D/g, '') : text;
   if (!DECIMAL.test(plain)) {
     return { problem: `“${text}” is not a plain number. Use digits only, ${rangeOf(limit)}.` };
   }
