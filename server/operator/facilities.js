@@ -1,0 +1,61 @@
+import { randomUUID } from 'node:crypto';
+import { folded, searchFor } from '#rules';
+import { activeFacilities } from '../membership/queries.js';
+
+const SUGGESTIONS = 10;
+
+export const facilityLabel = ({ name, city, state }) => `${name}, ${city}, ${state}`;
+
+/** What makes two rows the same facility, whatever their case and accents. */
+export const facilityKey = ({ name, city, state }) => [name, city, state].map(folded).join('\n');
+
+const comparable = (text) => folded(text).replace(/[\s,]+/g, ' ');
+
+/** The one active facility called `typed`, which is a name, with its city and state if need be. */
+export const findFacility = async (db, typed) => {
+  const facilities = await activeFacilities(db);
+  if (facilities.length === 0) throw new Error('No facility is active. Run import-facilities.');
+  const named = facilities.filter(({ name, city, state }) =>
+    [name, `${name} ${city}`, `${name} ${city} ${state}`]
+      .map(comparable)
+      .includes(comparable(typed)),
+  );
+  if (named.length === 1) return named[0];
+
+  const lines = (some) => some.slice(0, SUGGESTIONS).map((each) => `\n  ${facilityLabel(each)}`);
+  if (named.length > 1) {
+    throw new Error(`Several facilities are called “${typed}”. Give one:${lines(named).join('')}`);
+  }
+  const matches = searchFor(typed);
+  const near = facilities.filter((each) => matches(facilityLabel(each)));
+  const advice = near.length > 0 ? `Did you mean:${lines(near).join('')}` : 'Check the spelling.';
+  throw new Error(`No active facility is called “${typed}”. ${advice}`);
+};
+
+/**
+ * Adds or updates every row, or none. Members point at facilities, so one that the rows leave out
+ * is never removed, and a row with no `active` does not reopen a closed one.
+ */
+export const saveFacilities = (db, rows) =>
+  db.transaction().execute(async (trx) => {
+    const stored = await trx.selectFrom('facilities').selectAll().execute();
+    const unlisted = new Map(stored.map((facility) => [facilityKey(facility), facility]));
+    const outcome = { added: [], updated: [], unchanged: [] };
+
+    for (const row of rows) {
+      const known = unlisted.get(facilityKey(row));
+      unlisted.delete(facilityKey(row));
+      const active = row.active ?? known?.active ?? true;
+      const facility = { ...row, active, id: known?.id ?? randomUUID() };
+      if (!known) {
+        await trx.insertInto('facilities').values(facility).execute();
+        outcome.added.push(facility);
+      } else if (Object.keys(facility).some((field) => facility[field] !== known[field])) {
+        await trx.updateTable('facilities').set(facility).where('id', '=', known.id).execute();
+        outcome.updated.push(facility);
+      } else {
+        outcome.unchanged.push(facility);
+      }
+    }
+    return { ...outcome, unlisted: [...unlisted.values()] };
+  });
