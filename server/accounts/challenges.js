@@ -1,5 +1,6 @@
 import { randomUUID } from 'node:crypto';
 import { cleanCode, HOUR_MS, MINUTE_MS } from '#rules';
+import { networkOf } from '../http/network.js';
 import { refuse } from '../http/refuse.js';
 import { instant } from '../time.js';
 import { addToCounter, clearCounters, counterKey, takeOneBack } from './counters.js';
@@ -15,24 +16,35 @@ const UNANSWERED_TEXTS = { phone: 10, address: 200 };
 // Counted by purpose, so that a stranger who asks for resets cannot block the member's sign-in.
 export const textsKey = ({ purpose, phone }) => counterKey('texts', purpose, phone);
 
-const countText = async (db, key, limit, now) => {
-  const { count, expiresAt } = await addToCounter(db, {
-    key,
-    step: 1,
-    limit,
-    windowMs: HOUR_MS,
-    now,
-  });
-  if (count > limit) refuseUntil(expiresAt, now, 'Too many codes have been sent.');
+/** Counts a text against each `[key, limit]`, or against none of them if one is full. */
+const countText = async (db, limits, now) => {
+  const counted = [];
+  for (const [key, limit] of limits) {
+    const { count, expiresAt } = await addToCounter(db, {
+      key,
+      step: 1,
+      limit,
+      windowMs: HOUR_MS,
+      now,
+    });
+    counted.push(key);
+    if (count > limit) {
+      await takeOneBack(db, counted);
+      refuseUntil(expiresAt, now, 'Too many codes have been sent.');
+    }
+  }
 };
 
 /** Texts a code to `challenge.phone`, and returns the id that the code must come back with. */
 export const startChallenge = async ({ db, clock, codeSender }, request, challenge) => {
   const now = clock();
-  const textAddressKey = counterKey('texts', request.ip);
+  const textAddressKey = counterKey('texts', networkOf(request));
   await refuseIfLocked(db, lockKey(challenge), now);
-  await countText(db, textsKey(challenge), UNANSWERED_TEXTS.phone, now);
-  await countText(db, textAddressKey, UNANSWERED_TEXTS.address, now);
+  const limits = [
+    [textsKey(challenge), UNANSWERED_TEXTS.phone],
+    [textAddressKey, UNANSWERED_TEXTS.address],
+  ];
+  await countText(db, limits, now);
 
   const challengeId = randomUUID();
   const code = codeSender.newCode();

@@ -1,4 +1,5 @@
 import { checkEmail, checkNewPassword, cleanEmail } from '#rules';
+import { atomically } from '../database/conflicts.js';
 import { enforce, refuse } from '../http/refuse.js';
 import { findChallenge, judgeCode, spendChallenge, startChallenge } from './challenges.js';
 import { judgeGuess, lockKey } from './lock.js';
@@ -46,7 +47,7 @@ export const verifyCode = async ({ db, clock }, { body }) => {
   await judgeCode(db, challenge, body, now);
   const passwordHash = isReset ? await hashPassword(body.newPassword) : null;
 
-  return db.transaction().execute(async (trx) => {
+  return atomically(db, async (trx) => {
     await spendChallenge(trx, challenge);
     const userId = challenge.userId ?? (await createUser(trx, challenge, now));
     if (isReset) {

@@ -1,6 +1,6 @@
 import { randomUUID } from 'node:crypto';
 import { cleanEmail, DEFAULT_WATER_GOAL_ML } from '#rules';
-import { insertIfAbsent } from '../database/conflicts.js';
+import { atomically, insertIfAbsent } from '../database/conflicts.js';
 import { refuse } from '../http/refuse.js';
 import { instant } from '../time.js';
 import { PURPOSES, textsKey } from './challenges.js';
@@ -36,7 +36,7 @@ export const updateUser = (db, id, fields) =>
 
 /** Rows that name the user's id go by cascade; these others know only the email or the phone. */
 export const deleteUser = (db, { id, email, phone }) =>
-  db.transaction().execute(async (trx) => {
+  atomically(db, async (trx) => {
     await trx.deleteFrom('users').where('id', '=', id).execute();
     await trx
       .deleteFrom('codeChallenges')

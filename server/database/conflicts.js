@@ -10,6 +10,15 @@ export const untilWritten = async (attempt) => {
   }
 };
 
+const DEADLOCK = '40P01';
+
+/** A transaction. PostgreSQL ends a deadlock by undoing one side, which then simply runs again. */
+export const atomically = (db, work) =>
+  db
+    .transaction()
+    .execute(work)
+    .catch((error) => (error.code === DEADLOCK ? atomically(db, work) : Promise.reject(error)));
+
 export const isMissingParentError = ({ code }) =>
   code === 'SQLITE_CONSTRAINT_FOREIGNKEY' || code === '23503';
 

@@ -1,6 +1,7 @@
 import rateLimit from '@fastify/rate-limit';
 import { isVerified, RefusalError } from '#rules';
 import { memberForToken } from '../accounts/tokens.js';
+import { networkOf } from './network.js';
 import { refuse } from './refuse.js';
 
 // A route names who may call it in `config.access`. One that says nothing needs a verified member.
@@ -27,7 +28,7 @@ export const addAccessControl = async (api, { requestsPerMinute }) => {
   await api.register(rateLimit, {
     max: requestsPerMinute,
     timeWindow: '1 minute',
-    keyGenerator: (request) => request.member?.id ?? request.ip,
+    keyGenerator: (request) => request.member?.id ?? networkOf(request),
     errorResponseBuilder: () => new RefusalError({ code: 'rate_limited' }),
   });
 

@@ -1,6 +1,6 @@
 import { randomUUID } from 'node:crypto';
 import { updateUser, userById } from '../accounts/users.js';
-import { insertIfAbsent } from '../database/conflicts.js';
+import { atomically, insertIfAbsent } from '../database/conflicts.js';
 import { instant } from '../time.js';
 
 export const activeFacilities = (db) =>
@@ -10,7 +10,7 @@ export const facilityById = async (db, id) =>
   (await db.selectFrom('facilities').selectAll().where('id', '=', id).executeTakeFirst()) ?? null;
 
 export const requestMembership = (db, userId, { facilityId, membershipNumber }) =>
-  db.transaction().execute(async (trx) => {
+  atomically(db, async (trx) => {
     const user = await userById(trx, userId);
     const isUnchanged =
       user?.facilityId === facilityId && user.membershipNumber === membershipNumber;

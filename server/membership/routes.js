@@ -1,5 +1,5 @@
 import { checkFilled, divisionName, fullDate, MEMBERSHIP_NUMBER_LENGTH, searchFor } from '#rules';
-import { enforce, refuse } from '../http/refuse.js';
+import { enforce, found, refuse } from '../http/refuse.js';
 import { answers, division, listOf, object, text, uuid } from '../http/schemas.js';
 import { currentCycle } from '../program/calendar.js';
 import { activeFacilities, facilityById, lockDivision, requestMembership } from './queries.js';
@@ -63,7 +63,8 @@ export const membershipRoutes = async (app) => {
     async ({ member, body }) => {
       const now = clock();
       const cycle = currentCycle(member, now);
-      const locked = await lockDivision(db, { userId: member.id, cycleId: cycle.id, ...body }, now);
+      const choice = { userId: member.id, cycleId: cycle.id, ...body };
+      const locked = found(await lockDivision(db, choice, now));
       if (locked !== body.division) {
         const reason = `${divisionName(locked)} is locked until ${fullDate(cycle.endDate)}.`;
         refuse('division_locked', { reason });

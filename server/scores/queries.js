@@ -1,3 +1,4 @@
+import { atomically } from '../database/conflicts.js';
 import { scoreFields } from './schemas.js';
 
 // A score's row also holds the receipt of the save that wrote it (requestId, previousBest), and
@@ -16,15 +17,11 @@ export const scoresOfMember = (db, userId) =>
 export const scoreOfMember = (db, userId, id) =>
   ownScores(db, userId).selectAll().where('id', '=', id).executeTakeFirst();
 
-/** All that a save depends on: the movement's scores, and any that this request already wrote. */
-export const scoresForSave = (db, userId, { movementId, requestId }) =>
-  ownScores(db, userId)
-    .selectAll()
-    .where((row) => row.or([row('movementId', '=', movementId), row('requestId', '=', requestId)]))
-    .execute();
+export const scoresOfMovement = (db, userId, movementId) =>
+  ownScores(db, userId).selectAll().where('movementId', '=', movementId).execute();
 
 /** The score as that request left it, where it has been changed since. */
-export const revisedScoreOfRequest = (db, userId, requestId) =>
+export const revisedScoreOfRequest = (db, { userId, movementId, requestId }) =>
   db
     .selectFrom('scoreRevisions as was')
     .innerJoin('scores', 'scores.id', 'was.scoreId')
@@ -32,6 +29,7 @@ export const revisedScoreOfRequest = (db, userId, requestId) =>
     .select(['was.value', 'was.loadKg', 'was.editedAt', 'was.previousBest'])
     .where('was.requestId', '=', requestId)
     .where('userId', '=', userId)
+    .where('movementId', '=', movementId)
     .executeTakeFirst();
 
 export const revisionsOf = (db, scoreId, limit) =>
@@ -55,7 +53,7 @@ export const updateScore = async (db, score, changes) =>
 
 /** As `updateScore`, but keeps what the score was. */
 export const reviseScore = (db, score, changes) =>
-  db.transaction().execute(async (trx) => {
+  atomically(db, async (trx) => {
     const revised = await updateScore(trx, score, changes);
     if (revised) {
       const { id: scoreId, version, value, loadKg, editedAt, requestId, previousBest } = score;

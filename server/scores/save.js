@@ -12,7 +12,7 @@ import { insertIfAbsent, untilWritten } from '../database/conflicts.js';
 import { enforce, refuse } from '../http/refuse.js';
 import { gymCalendar, namedCycle, openLateEntries } from '../program/calendar.js';
 import { instant } from '../time.js';
-import { revisedScoreOfRequest, reviseScore, scoresForSave } from './queries.js';
+import { revisedScoreOfRequest, reviseScore, scoresOfMovement } from './queries.js';
 
 // A save always leaves its score visible, so that is how a repeated request sees it too.
 const answerFor = (saved) => ({
@@ -21,10 +21,10 @@ const answerFor = (saved) => ({
   previousBest: saved.previousBest,
 });
 
-const findEarlierSave = async (db, userId, requestId, scores) => {
-  const unchanged = scores.find((score) => score.requestId === requestId);
+const findEarlierSave = async (db, save, scores) => {
+  const unchanged = scores.find((score) => score.requestId === save.requestId);
   if (unchanged || !scores.some(({ editedAt }) => editedAt)) return unchanged;
-  return revisedScoreOfRequest(db, userId, requestId);
+  return revisedScoreOfRequest(db, save);
 };
 
 /** The cycle that the score lands in: open by its benchmark week, or by a coach's late entry. */
@@ -57,8 +57,8 @@ export const saveScore = (db, member, request, now) => {
   enforce(checkScore(movementById(movementId), { value, loadKg }));
 
   return untilWritten(async () => {
-    const scores = await scoresForSave(db, member.id, { movementId, requestId });
-    const earlier = await findEarlierSave(db, member.id, requestId, scores);
+    const scores = await scoresOfMovement(db, member.id, movementId);
+    const earlier = await findEarlierSave(db, { userId: member.id, movementId, requestId }, scores);
     if (earlier) return answerFor(earlier);
 
     const cycleId = await openCycleId(db, member, request.cycleId, now);

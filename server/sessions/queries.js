@@ -30,18 +30,28 @@ export const sessionsBefore = (db, userId, position, limit) =>
     .limit(limit)
     .execute();
 
-/** A replay adds nothing, and is answered with what was first stored. */
-export const addSession = async (db, session) =>
-  (await insertIfAbsent(db, 'challengeSessions', { ...session, deleted: false }))
-    ? session
-    : ownSessions(db, session.userId).where('id', '=', session.id).executeTakeFirstOrThrow();
-
-/** The id stays behind, or a phone that replays its queue would bring the session back. */
-export const deleteSession = (db, userId, id) =>
-  db
-    .updateTable('challengeSessions')
-    .set({ deleted: true, minutes: 0, type: '' })
-    .where('userId', '=', userId)
-    .where('id', '=', id)
-    .returning('id')
+/** A replay adds nothing, and is answered with what is stored. */
+export const addSession = async (db, session) => {
+  const row = { ...session, deleted: false };
+  if (await insertIfAbsent(db, 'challengeSessions', row)) return row;
+  return ownSessions(db, session.userId)
+    .select('deleted')
+    .where('id', '=', session.id)
     .executeTakeFirst();
+};
+
+const ERASED = { deleted: true, date: '', minutes: 0, type: '' };
+
+/**
+ * Says whether there was such a session. Its id stays behind either way, or a request that is
+ * replayed, or that this one overtook, would bring the session back.
+ */
+export const deleteSession = async (db, userId, id) => {
+  const { createdAt } = await db
+    .insertInto('challengeSessions')
+    .values({ userId, id, createdAt: '', ...ERASED })
+    .onConflict((conflict) => conflict.columns(['userId', 'id']).doUpdateSet(ERASED))
+    .returning('createdAt')
+    .executeTakeFirstOrThrow();
+  return createdAt !== '';
+};

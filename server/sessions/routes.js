@@ -5,9 +5,10 @@ import {
   SESSION_TYPE_LENGTH,
   sessionPosition,
 } from '#rules';
-import { enforce, found } from '../http/refuse.js';
+import { enforce, found, refuse } from '../http/refuse.js';
 import {
   answers,
+  boolean,
   day,
   listOf,
   matching,
@@ -48,9 +49,9 @@ export const sessionRoutes = async (app) => {
     '/challenge-sessions',
     {
       schema: {
-        summary: 'Log a session; a repeated id adds nothing',
+        summary: 'Log a session; a repeated id adds nothing, and says if it has been deleted',
         body: object({ id: uuid, date: day, minutes: number, type: text(SESSION_TYPE_LENGTH) }),
-        response: answers({ session }),
+        response: answers({ session, deleted: boolean }),
       },
     },
     async ({ member, body }) => {
@@ -59,9 +60,10 @@ export const sessionRoutes = async (app) => {
         checkSession(body, latestDayAnywhere(now)) ?? checkFilled(body.type, 'a session type'),
       );
       const fields = { ...body, id: body.id.toLowerCase(), type: body.type.trim() };
-      return {
-        session: await addSession(db, { ...fields, userId: member.id, createdAt: instant(now) }),
-      };
+      const stored = found(
+        await addSession(db, { ...fields, userId: member.id, createdAt: instant(now) }),
+      );
+      return { session: stored, deleted: stored.deleted };
     },
   );
 
@@ -75,7 +77,7 @@ export const sessionRoutes = async (app) => {
       },
     },
     async ({ member, params }) => {
-      found(await deleteSession(db, member.id, params.id.toLowerCase()));
+      if (!(await deleteSession(db, member.id, params.id.toLowerCase()))) refuse('not_found');
       return {};
     },
   );

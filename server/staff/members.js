@@ -6,6 +6,15 @@ const COLUMNS = Object.keys(userFields);
 /** "ab-102" and "AB 102" are one card. */
 const cardOf = ({ membershipNumber }) => folded(membershipNumber ?? '').replace(/[\s-]/g, '');
 
+/** Phones are stored as E.164, and typed as "(512) 555-0100". */
+const personSearch = (q) => {
+  if (q === '') return () => true;
+  const matches = searchFor(q);
+  const digits = /^[\d\s().+-]+$/.test(q) ? q.replace(/\D/g, '') : '';
+  return ({ email, phone, membershipNumber }) =>
+    matches(email, phone, membershipNumber) || (digits !== '' && phone.includes(digits));
+};
+
 /** A facility's people, each flagged if someone else there holds or claims the same number. */
 export const searchMembers = async (db, facilityId, { status, q = '' }) => {
   const people = await db
@@ -21,10 +30,9 @@ export const searchMembers = async (db, facilityId, { status, q = '' }) => {
     claims.set(card, (claims.get(card) ?? 0) + 1);
   }
 
-  const matches = searchFor(q);
   return people
     .filter((person) => !status || person.membershipStatus === status)
-    .filter(({ email, phone, membershipNumber }) => matches(email, phone, membershipNumber))
+    .filter(personSearch(q))
     .map((person) => ({
       ...person,
       repeatedNumber: (claims.get(cardOf(person)) ?? 0) > (isClaiming(person) ? 1 : 0),

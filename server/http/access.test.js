@@ -1,0 +1,110 @@
+import assert from 'node:assert/strict';
+import { test } from 'node:test';
+import { callerOf } from '../testing/caller.js';
+import { accepted, atOnce, openGym, refused, tally } from '../testing/gym.js';
+import { registeredRoutes } from '../testing/routes.js';
+import { callRoute, sampleCalls } from '../testing/sampleCalls.js';
+
+// What a stranger, a pending member, another member and another facility's coach each get when
+// they call a route about one member's records. A new route needs a line here.
+const ANYONE = ['ok', 'ok', 'ok', 'ok'];
+const SIGNED_IN = ['signed_out', 'ok', 'ok', 'ok'];
+const VERIFIED = ['signed_out', 'not_verified', 'ok', 'ok'];
+const OWNER = ['signed_out', 'not_verified', 'not_found', 'not_found'];
+const STAFF = ['signed_out', 'not_staff', 'not_staff', 'ok'];
+const OWNERS_STAFF = ['signed_out', 'not_staff', 'not_staff', 'not_found'];
+
+const OUTCOMES = {
+  'GET /health': ANYONE,
+  'POST /auth/signup': ANYONE,
+  'POST /auth/signin': ANYONE,
+  'POST /auth/reset': ANYONE,
+  'POST /auth/verify-code': ['ok', 'expired_code', 'expired_code', 'expired_code'],
+  'POST /auth/signout': SIGNED_IN,
+  'GET /me': SIGNED_IN,
+  'DELETE /me': SIGNED_IN,
+  'PATCH /settings': SIGNED_IN,
+  'GET /facilities': SIGNED_IN,
+  'GET /guides': SIGNED_IN,
+  'POST /membership-requests': ['signed_out', 'ok', 'ok', 'staff_facility'],
+  'POST /division-choice': VERIFIED,
+  'GET /scores': VERIFIED,
+  'POST /scores': VERIFIED,
+  'PATCH /scores/:id': OWNER,
+  'GET /scores/:id/revisions': OWNER,
+  'PUT /goals/:movementId': VERIFIED,
+  'GET /habit-days': VERIFIED,
+  'PUT /habit-days/:date': VERIFIED,
+  'GET /challenge-sessions': VERIFIED,
+  'POST /challenge-sessions': VERIFIED,
+  'DELETE /challenge-sessions/:id': OWNER,
+  'GET /staff/members': STAFF,
+  'PATCH /staff/members/:id': OWNERS_STAFF,
+  'POST /staff/late-entries': OWNERS_STAFF,
+  'PUT /staff/benchmark-weeks/:cycleId': STAFF,
+  'PUT /staff/targets/:movementId/:division': STAFF,
+  'PUT /staff/guides/:movementId/:division': STAFF,
+};
+
+const routes = await registeredRoutes();
+
+test('every registered route has a line in the table of outcomes', () => {
+  assert.deepEqual(routes.map(({ name }) => name).sort(), Object.keys(OUTCOMES).sort());
+});
+
+test("no outsider reads or changes a member's records through any route", async (t) => {
+  const gym = await openGym(t);
+  for (const route of routes) {
+    await t.test(route.name, async () => {
+      const owner = await gym.addMember();
+      const call = (await sampleCalls(gym, owner))[route.name];
+      const ownersView = async () => [await owner.me(), accepted(await owner.get('/guides'))];
+      const before = await ownersView();
+      const outsiders = [
+        gym.stranger,
+        await gym.addMember({ membershipStatus: 'pending' }),
+        await gym.addMember(),
+        await gym.addCoach({ facilityId: gym.away.id }),
+      ];
+
+      const bodies = [];
+      for (const outsider of outsiders) bodies.push((await callRoute(outsider, route, call)).body);
+      assert.deepEqual(
+        bodies.map(({ code }) => code ?? 'ok'),
+        OUTCOMES[route.name],
+      );
+      // The right code is the owner's own proof, and resets their password.
+      if (route.name === 'POST /auth/verify-code') return;
+      assert.doesNotMatch(JSON.stringify(bodies), new RegExp(owner.id));
+      assert.deepEqual(await ownersView(), before);
+    });
+  }
+});
+
+test('a made-up token is a stranger, and HEAD is guarded as GET is', async (t) => {
+  const gym = await openGym(t);
+  const member = await gym.addMember();
+  for (const authorization of ['Bearer', 'Bearer nope', `Basic ${member.token}`, member.token]) {
+    refused(await gym.stranger.get('/me', undefined, { authorization }), 401, 'signed_out');
+  }
+  assert.equal((await member.send('HEAD', '/staff/members')).status, 403);
+  assert.equal((await member.get('/me')).headers['cache-control'], 'no-store');
+});
+
+test('requests are limited per member, and per network for strangers', async (t) => {
+  const gym = await openGym(t, { requestsPerMinute: 5 });
+  const [busy, neighbor] = [await gym.addMember(), await gym.addMember()];
+  const answers = await atOnce(7, (index) => busy.get(index % 2 ? '/me' : '/scores'));
+  assert.deepEqual(tally(answers), { ok: 5, rate_limited: 2 });
+  const limited = await busy.get('/me');
+  refused(limited, 429, 'rate_limited');
+  assert.ok(Number(limited.headers['retry-after']) > 0);
+
+  for (const addressOf of [() => '127.0.0.1', (index) => `2001:db8::${index + 1}`]) {
+    const guesses = await atOnce(7, (index) =>
+      callerOf(gym.app, { token: `guess${index}`, remoteAddress: addressOf(index) }).get('/me'),
+    );
+    assert.deepEqual(tally(guesses), { signed_out: 5, rate_limited: 2 });
+  }
+  accepted(await neighbor.get('/me'));
+});
