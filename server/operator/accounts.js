@@ -1,6 +1,7 @@
 import { readPhone } from '../accounts/phone.js';
 import { signOutEverywhere } from '../accounts/tokens.js';
 import { updateUser, userByEmail, userByPhone } from '../accounts/users.js';
+import { atomically } from '../database/conflicts.js';
 import { findFacility } from './facilities.js';
 
 const accountOf = async (db, email) => {
@@ -30,7 +31,7 @@ export const removeStaff = async (db, email) => {
 
 /** Whoever has the lost phone may hold a sign-in or a code, so all of those end with the change. */
 export const setPhone = (db, email, typedPhone, callingCodes) =>
-  db.transaction().execute(async (trx) => {
+  atomically(db, async (trx) => {
     const user = await accountOf(trx, email);
     const phone = readPhone(typedPhone, callingCodes);
     const holder = await userByPhone(trx, phone);

@@ -1,5 +1,6 @@
 import { randomUUID } from 'node:crypto';
 import { folded, searchFor } from '#rules';
+import { atomically } from '../database/conflicts.js';
 import { activeFacilities } from '../membership/queries.js';
 
 const SUGGESTIONS = 10;
@@ -37,7 +38,7 @@ export const findFacility = async (db, typed) => {
  * is never removed, and a row with no `active` does not reopen a closed one.
  */
 export const saveFacilities = (db, rows) =>
-  db.transaction().execute(async (trx) => {
+  atomically(db, async (trx) => {
     const stored = await trx.selectFrom('facilities').selectAll().execute();
     const unlisted = new Map(stored.map((facility) => [facilityKey(facility), facility]));
     const outcome = { added: [], updated: [], unchanged: [] };
