@@ -25,6 +25,8 @@ const STATUS_BY_CODE = {
   text_failed: 503,
 };
 
+export const statusOf = (code) => STATUS_BY_CODE[code] ?? 400;
+
 const describeInvalid = ({ validation: [fault], validationContext }) => {
   const field = fault.instancePath.slice(1).replaceAll('/', '.') || `The ${validationContext}`;
   const { additionalProperty, allowedValues } = fault.params;
@@ -56,7 +58,7 @@ export const answerError = (error, request, reply) => {
   // A driver's error carries the row's values in other fields, so only these two are logged.
   if (!answer) request.log.error({ code: error.code, stack: error.stack }, 'request failed');
   const body = answer ?? refusal('server_error');
-  return reply.code(STATUS_BY_CODE[body.code] ?? 400).send(body);
+  return reply.code(statusOf(body.code)).send(body);
 };
 
 export const answerUnknownRoute = (request, reply) =>

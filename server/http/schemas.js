@@ -28,7 +28,8 @@ export const division = oneOf(DIVISIONS.map(({ id }) => id));
 export const object = (required, optional = {}) => ({
   type: 'object',
   properties: { ...required, ...optional },
-  required: Object.keys(required),
+  // OpenAPI does not allow an empty list here.
+  ...(Object.keys(required).length > 0 && { required: Object.keys(required) }),
   additionalProperties: false,
 });
 
