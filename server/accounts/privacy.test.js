@@ -2,9 +2,10 @@ import assert from 'node:assert/strict';
 import { test } from 'node:test';
 import { sql } from 'kysely';
 import { DAY_MS } from '#rules';
+import { callRoute } from '../testing/callRoute.js';
 import { accepted, openGym, PASSWORD, refused } from '../testing/gym.js';
 import { registeredRoutes } from '../testing/routes.js';
-import { callRoute, sampleCalls } from '../testing/sampleCalls.js';
+import { sampleCalls } from '../testing/sampleCalls.js';
 import { askForCode, enterCode, finishFlow, newcomer } from '../testing/signIn.js';
 import { allRows } from '../testing/tables.js';
 import { removeExpiredRows } from './sweep.js';
@@ -89,13 +90,12 @@ test('no password, code or token stands in the clear in a log, an answer or a co
   const first = await finishFlow(gym, 'signup', newcomer());
   const second = await finishFlow(gym, 'reset', { email }, { newPassword, code });
   const open = await askForCode(gym, 'signup', newcomer(1));
-  const json = { 'content-type': 'application/json' };
   const answers = [
     await first.get('/me'),
     await second.get('/me'),
     await gym.stranger.post('/auth/signin', { email, password: PASSWORD }),
     await gym.stranger.post('/auth/signin', { email, password: [newPassword] }),
-    await gym.stranger.post('/auth/signin', `{"password": ${newPassword}}`, json),
+    await gym.stranger.sendRaw('POST', '/auth/signin', `{"password": ${newPassword}}`),
   ];
   const rows = await allRows(gym.db);
   assert.match(rows.users[0].passwordHash, /^\$argon2id\$/);

@@ -1,9 +1,10 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
 import { callerOf } from '../testing/caller.js';
+import { callRoute } from '../testing/callRoute.js';
 import { accepted, atOnce, openGym, refused, tally } from '../testing/gym.js';
 import { registeredRoutes } from '../testing/routes.js';
-import { callRoute, sampleCalls } from '../testing/sampleCalls.js';
+import { sampleCalls } from '../testing/sampleCalls.js';
 
 // What a stranger, a pending member, another member and another facility's coach each get when
 // they call a route about one member's records. A new route needs a line here.

@@ -2,9 +2,10 @@ import assert from 'node:assert/strict';
 import { randomUUID } from 'node:crypto';
 import { test } from 'node:test';
 import { entryFor } from '#rules';
+import { callRoute } from '../testing/callRoute.js';
 import { accepted, openGym, refused, TODAY } from '../testing/gym.js';
 import { registeredRoutes } from '../testing/routes.js';
-import { callRoute, sampleCalls } from '../testing/sampleCalls.js';
+import { sampleCalls } from '../testing/sampleCalls.js';
 
 const ODD_VALUES = [
   undefined,
@@ -105,7 +106,7 @@ test('no malformed body, param or query on any route gives a 5xx, and no type is
       for (const body of route.method === 'GET' ? [] : BROKEN_BODIES) {
         for (const type of CONTENT_TYPES) {
           const raw = {
-            send: (method, url) => caller.send(method, url, body, { 'content-type': type }),
+            send: (method, url) => caller.sendRaw(method, url, body, { 'content-type': type }),
           };
           assertNoFault(await callRoute(raw, route, call), `${type} ${body.slice(0, 40)}`);
         }

@@ -2,13 +2,17 @@ const METHODS = ['get', 'post', 'put', 'patch', 'delete'];
 
 /** Calls a server in process: `get(url)`, `post(url, body)` and so on give `{ status, body }`. */
 export const callerOf = (app, { token, remoteAddress } = {}) => {
-  const send = async (method, url, payload, headers) => {
+  const sendRaw = async (method, url, payload, headers) => {
     const answer = await app.inject({
       method,
       url,
       payload,
       remoteAddress,
-      headers: { ...(token && { authorization: `Bearer ${token}` }), ...headers },
+      headers: {
+        'content-type': 'application/json',
+        ...(token && { authorization: `Bearer ${token}` }),
+        ...headers,
+      },
     });
     return {
       status: answer.statusCode,
@@ -16,6 +20,7 @@ export const callerOf = (app, { token, remoteAddress } = {}) => {
       body: answer.body ? answer.json() : {},
     };
   };
+  const send = (method, url, body, headers) => sendRaw(method, url, JSON.stringify(body), headers);
   const shorthands = METHODS.map((method) => [method, (...rest) => send(method, ...rest)]);
-  return { send, ...Object.fromEntries(shorthands) };
+  return { send, sendRaw, ...Object.fromEntries(shorthands) };
 };

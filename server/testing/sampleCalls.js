@@ -75,13 +75,3 @@ export const sampleCalls = async ({ home, stranger, texts }, owner) => {
     'PUT /staff/guides/:movementId/:division': { params: ENTRY, body: { body: 'Brace first.' } },
   };
 };
-
-const encoded = (value) => encodeURIComponent(String(value).toWellFormed());
-
-export const callRoute = (caller, { method, url }, { params, query, body } = {}) => {
-  const path = url.replace(/:(\w+)/g, (_, name) => encoded(params[name]));
-  const search = query ? `?${new URLSearchParams(query)}` : '';
-  return caller.send(method, path + search, JSON.stringify(body), {
-    'content-type': 'application/json',
-  });
-};
