@@ -1,0 +1,41 @@
+import { useFonts } from 'expo-font';
+import * as SplashScreen from 'expo-splash-screen';
+import { StatusBar } from 'expo-status-bar';
+import { GestureHandlerRootView } from 'react-native-gesture-handler';
+import { SafeAreaProvider } from 'react-native-safe-area-context';
+import ErrorBoundary from '../components/ErrorBoundary';
+import { fontFiles } from '../constants/fontFiles';
+import { SessionProvider, useSession } from '../context/SessionContext';
+import { ThemeProvider } from '../context/ThemeContext';
+import MemberApp from './MemberApp';
+import AccountStack from './navigation/AccountStack';
+
+SplashScreen.preventAutoHideAsync();
+
+const CurrentApp = () => {
+  const { userId } = useSession();
+  // The key gives each member a cache and a queue of their own.
+  return userId ? <MemberApp key={userId} /> : <AccountStack />;
+};
+
+const App = () => {
+  const [hasFonts, fontError] = useFonts(fontFiles);
+  if (!hasFonts && !fontError) return null;
+
+  return (
+    <ErrorBoundary onCatch={SplashScreen.hide}>
+      <GestureHandlerRootView>
+        <SafeAreaProvider>
+          <ThemeProvider>
+            <StatusBar style="auto" />
+            <SessionProvider>
+              <CurrentApp />
+            </SessionProvider>
+          </ThemeProvider>
+        </SafeAreaProvider>
+      </GestureHandlerRootView>
+    </ErrorBoundary>
+  );
+};
+
+export default App;

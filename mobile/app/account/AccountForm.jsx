@@ -1,0 +1,45 @@
+import { useState } from 'react';
+import Button from '../../components/Button';
+import DetailScreen from '../../components/DetailScreen';
+import { useSession } from '../../context/SessionContext';
+import { useAction } from '../../utils/useAction';
+import { allValid } from '../../utils/useField';
+import AccountFailure from './AccountFailure';
+import CodeEntry from './CodeEntry';
+
+/**
+ * A form that posts `body` to `path`, then asks for the texted code. `extra` goes with the code.
+ * `children` is a function of `submit`, so that a field's return key can send the form.
+ */
+const AccountForm = ({ title, summary, path, fields, body, extra, nextSteps, children }) => {
+  const { api } = useSession();
+  const [challengeId, setChallengeId] = useState(null);
+  const requestCode = async () => setChallengeId((await api.post(path, body)).challengeId);
+  const send = useAction(requestCode);
+  const submit = () => allValid(...fields) && send.run();
+
+  if (challengeId) {
+    return (
+      <CodeEntry
+        eyebrow={title}
+        challengeId={challengeId}
+        extra={extra}
+        onResend={requestCode}
+        onBack={() => setChallengeId(null)}
+      />
+    );
+  }
+  return (
+    <DetailScreen
+      title={title}
+      summary={summary}
+      busy={send.busy}
+      footer={<Button label="Text me a code" onPress={submit} />}
+    >
+      <AccountFailure error={send.error} nextSteps={nextSteps} />
+      {children(submit)}
+    </DetailScreen>
+  );
+};
+
+export default AccountForm;

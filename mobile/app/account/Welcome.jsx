@@ -1,0 +1,59 @@
+import { StyleSheet, View } from 'react-native';
+import AppText from '../../components/AppText';
+import Button from '../../components/Button';
+import Icon from '../../components/Icon';
+import Notice from '../../components/Notice';
+import Ring from '../../components/Ring';
+import RiseIn from '../../components/RiseIn';
+import Screen from '../../components/Screen';
+import { space } from '../../constants/theme';
+import { useSession } from '../../context/SessionContext';
+
+const Welcome = ({ navigation }) => {
+  const { hasExpired } = useSession();
+  const footer = (
+    <>
+      <Button label="Sign up" onPress={() => navigation.navigate('SignUp')} />
+      <Button kind="quiet" label="Sign in" onPress={() => navigation.navigate('SignIn')} />
+    </>
+  );
+
+  return (
+    <Screen footer={footer}>
+      {hasExpired && (
+        <Notice
+          title="You were signed out"
+          message="Sign in again. Any changes waiting on this phone will then be sent."
+        />
+      )}
+      <View style={styles.middle}>
+        <Ring percent={75} size={168}>
+          <Icon name="timer-outline" size={64} tone="text" />
+        </Ring>
+        <RiseIn>
+          <AppText kind="eyebrow" tone="secondary" centered>
+            Fitness Benchmark Tracker
+          </AppText>
+          <AppText kind="largeTitle" centered role="heading" aria-level={1}>
+            Beat your last quarter
+          </AppText>
+          <AppText tone="secondary" centered>
+            Four movements, one minute each, four times a year. The only score to chase is your own.
+          </AppText>
+        </RiseIn>
+      </View>
+    </Screen>
+  );
+};
+
+const styles = StyleSheet.create({
+  middle: {
+    flexGrow: 1,
+    alignItems: 'center',
+    justifyContent: 'center',
+    gap: space.xxl,
+    padding: space.m,
+  },
+});
+
+export default Welcome;

@@ -1,0 +1,49 @@
+import {
+  daysOfCycle,
+  newestSessionFirst,
+  sessionsWithPending,
+} from '@fitness-benchmark-tracker/rules';
+import { useInfiniteQuery } from '@tanstack/react-query';
+import { SESSION_HISTORY } from '../../constants/queryKeys';
+import { useMe, useMeQuery } from '../../context/MeContext';
+import { useOutboxState } from '../../context/OutboxContext';
+import { useSession } from '../../context/SessionContext';
+
+const selectSessions = ({ cycleSessions }) => cycleSessions;
+
+const useInCycle = () => {
+  const { first, last } = daysOfCycle(useMe().cycle);
+  return ({ date }) => date >= first && date <= last;
+};
+
+/** This cycle's sessions, the waiting ones included. */
+export const useCycleSessions = () => {
+  const { data } = useMeQuery({ select: selectSessions });
+  return sessionsWithPending(data, useOutboxState().items).filter(useInCycle());
+};
+
+/** Every session loaded so far. This cycle's are the ones counted, so list and total agree. */
+export const useSessionHistory = () => {
+  const { api } = useSession();
+  const isInCycle = useInCycle();
+  const current = useCycleSessions();
+  const query = useInfiniteQuery({
+    queryKey: SESSION_HISTORY,
+    queryFn: ({ pageParam }) =>
+      api.get('challenge-sessions', pageParam ? { before: pageParam } : undefined),
+    initialPageParam: null,
+    getNextPageParam: ({ next }) => next,
+  });
+  // By id, since a backdated session is put on the first page until its own is loaded.
+  const loaded = new Map(
+    query.data?.pages.flatMap((page) => page.sessions).map((session) => [session.id, session]),
+  );
+  const others = sessionsWithPending([...loaded.values()], useOutboxState().items).filter(
+    (session) => !isInCycle(session),
+  );
+  return {
+    query,
+    cycleTotal: current.length,
+    sessions: [...current, ...others].sort(newestSessionFirst),
+  };
+};

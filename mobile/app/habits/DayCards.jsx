@@ -1,0 +1,104 @@
+import {
+  clampTo,
+  grouped,
+  HABIT_LIMITS,
+  habitFlip,
+  HABITS,
+  isHabitDone,
+  shortDate,
+  WATER_STEP_ML,
+} from '@fitness-benchmark-tracker/rules';
+import { useState } from 'react';
+import { View } from 'react-native';
+import AppText from '../../components/AppText';
+import Card from '../../components/Card';
+import CheckRow from '../../components/CheckRow';
+import FailureNotice from '../../components/FailureNotice';
+import Fill from '../../components/Fill';
+import IconButton from '../../components/IconButton';
+import Row from '../../components/Row';
+import WaitingPill from '../../components/WaitingPill';
+import { HABIT_ICONS } from '../../constants/icons';
+import { phoneDate, useToday } from '../../context/TodayContext';
+import { haptics } from '../../services/haptics';
+import { useEditHabitDay, useHabitDays } from '../../utils/useHabitDays';
+import HealthReadouts from './HealthReadouts';
+
+const Checklist = ({ label, day, onEdit }) => {
+  const done = HABITS.filter(({ id }) => isHabitDone(day, id)).length;
+  return (
+    <Card label={label} aside={day.waiting ? <WaitingPill /> : `${done} of ${HABITS.length} done`}>
+      <View>
+        {HABITS.map(({ id, name }) => (
+          <CheckRow
+            key={id}
+            icon={HABIT_ICONS[id]}
+            label={name}
+            checked={isHabitDone(day, id)}
+            onPress={() => onEdit((latest) => habitFlip(latest, id))}
+          />
+        ))}
+      </View>
+    </Card>
+  );
+};
+
+const Water = ({ day, onEdit }) => {
+  const add = (change) =>
+    onEdit(({ waterMl }) => ({ waterMl: clampTo(HABIT_LIMITS.waterMl, waterMl + change) }));
+  return (
+    <Card label="Water" aside={`Goal ${grouped(day.waterGoalMl)} ml`}>
+      <Row>
+        <IconButton
+          icon="minus"
+          size={52}
+          label={`Remove ${WATER_STEP_ML} ml`}
+          disabled={day.waterMl === 0}
+          onPress={() => add(-WATER_STEP_ML)}
+        />
+        <Fill>
+          <AppText
+            kind="hero"
+            tone={isHabitDone(day, 'hydration') ? 'success' : 'text'}
+            centered
+            aria-live="polite"
+          >
+            {`${grouped(day.waterMl)} ml`}
+          </AppText>
+        </Fill>
+        <IconButton
+          icon="plus"
+          size={52}
+          label={`Add ${WATER_STEP_ML} ml`}
+          onPress={() => add(WATER_STEP_ML)}
+        />
+      </Row>
+    </Card>
+  );
+};
+
+/** A day's checklist, water, steps and sleep. With no `date`, it is today's. */
+const DayCards = ({ date }) => {
+  const today = useToday();
+  const day = useHabitDays().dayOn(date ?? today);
+  const editDay = useEditHabitDay();
+  const [error, setError] = useState(null);
+
+  const edit = (valuesFor) => {
+    haptics.tick();
+    setError(null);
+    // The clock is read at the tap, in case midnight has passed since the last draw.
+    editDay(date ?? phoneDate(), valuesFor).catch(setError);
+  };
+
+  return (
+    <>
+      <FailureNotice error={error} title="Could not save on this phone" />
+      <Checklist label={date ? shortDate(date) : 'Today'} day={day} onEdit={edit} />
+      <Water day={day} onEdit={edit} />
+      <HealthReadouts day={day} />
+    </>
+  );
+};
+
+export default DayCards;

@@ -1,0 +1,61 @@
+import { grouped } from '@fitness-benchmark-tracker/rules';
+import { useNavigation } from '@react-navigation/native';
+import Button from '../../components/Button';
+import Card from '../../components/Card';
+import Row from '../../components/Row';
+import StatTiles from '../../components/StatTiles';
+import { useHealth } from '../../context/HealthContext';
+import { durationText, NO_VALUE } from '../../utils/format';
+
+const HealthReadouts = ({ day }) => {
+  const navigation = useNavigation();
+  const { status, openSettings } = useHealth();
+  const origin = day.source === 'manual' ? 'Typed in' : 'From your health store';
+  const absence = status === 'connected' ? 'No data' : 'Not connected';
+
+  const tile = (icon, label, figure, format) => ({
+    icon,
+    label,
+    value: figure === null ? NO_VALUE : format(figure),
+    detail: figure === null ? absence : origin,
+  });
+
+  // Once the system has been asked, only its own settings can change the answer.
+  const goToSettings =
+    status !== 'off' && openSettings
+      ? () => openSettings().catch(() => {})
+      : () => navigation.navigate('Profile');
+  const needsSettings = status !== 'connected' || (day.steps === null && day.sleepMinutes === null);
+
+  return (
+    <Card label="Steps and sleep">
+      <StatTiles
+        raised
+        tiles={[
+          tile('shoe-print', 'Steps', day.steps, grouped),
+          tile('bed', 'Sleep', day.sleepMinutes, durationText),
+        ]}
+      />
+      <Row spread wraps>
+        <Button
+          kind="link"
+          compact
+          icon="pencil-outline"
+          label="Enter by hand"
+          onPress={() => navigation.navigate('StepsAndSleep', { date: day.date })}
+        />
+        {needsSettings && (
+          <Button
+            kind="link"
+            compact
+            icon="cog-outline"
+            label="Health settings"
+            onPress={goToSettings}
+          />
+        )}
+      </Row>
+    </Card>
+  );
+};
+
+export default HealthReadouts;

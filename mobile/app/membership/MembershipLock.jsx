@@ -1,0 +1,35 @@
+import { useNavigation } from '@react-navigation/native';
+import Button from '../../components/Button';
+import EmptyState from '../../components/EmptyState';
+import { useMe } from '../../context/MeContext';
+
+const noteFor = ({ user, facility }) =>
+  ({
+    none: {
+      title: 'Choose your gym',
+      message: 'Benchmarks, habits and the challenge open once your gym verifies you.',
+      action: 'Find my gym',
+    },
+    pending: {
+      title: 'Waiting for your gym',
+      message: `Pending at ${facility?.name}. This opens as soon as a coach verifies you; Learn is open now.`,
+      action: 'Check my request',
+    },
+    rejected: {
+      title: 'Request rejected',
+      message: `${facility?.name} could not match your membership number. Check it and send it again.`,
+      action: 'Correct my request',
+    },
+  })[user.membershipStatus];
+
+const MembershipLock = () => {
+  const navigation = useNavigation();
+  const { action, ...note } = noteFor(useMe());
+  return (
+    <EmptyState icon="lock-outline" {...note}>
+      <Button label={action} onPress={() => navigation.navigate('Facility')} />
+    </EmptyState>
+  );
+};
+
+export default MembershipLock;

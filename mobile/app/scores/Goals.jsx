@@ -1,0 +1,106 @@
+import {
+  amount,
+  cycleName,
+  fullDate,
+  gapToGoal,
+  MOVEMENTS,
+  personalRecord,
+  readNumber,
+  scoreLimit,
+} from '@fitness-benchmark-tracker/rules';
+import { useQueryClient } from '@tanstack/react-query';
+import AppText from '../../components/AppText';
+import BusyOverlay from '../../components/BusyOverlay';
+import Button from '../../components/Button';
+import Card from '../../components/Card';
+import DetailScreen from '../../components/DetailScreen';
+import FailureNotice from '../../components/FailureNotice';
+import LeaveGuard from '../../components/LeaveGuard';
+import Notice from '../../components/Notice';
+import NumberField from '../../components/NumberField';
+import { ME } from '../../constants/queryKeys';
+import { useMe } from '../../context/MeContext';
+import { usePreferences } from '../../context/PreferencesContext';
+import { useSession } from '../../context/SessionContext';
+import { amendCache } from '../../services/cache';
+import { haptics } from '../../services/haptics';
+import { resultText } from '../../utils/format';
+import { nextRecordText, ownGoal, ownTarget } from '../../utils/program';
+import { useAction } from '../../utils/useAction';
+import { useField } from '../../utils/useField';
+
+const progressText = (movement, goal, record) => {
+  if (goal === null) return 'No goal yet';
+  const gap = gapToGoal(goal, record);
+  return gap === 0 ? 'Goal reached' : `${amount(movement, gap)} to go`;
+};
+
+const GoalCard = ({ movement }) => {
+  const { api } = useSession();
+  const cache = useQueryClient();
+  const me = useMe();
+  const { loadUnit } = usePreferences();
+  const goal = ownGoal(me, movement.id);
+  const record = personalRecord(me.scores, movement.id);
+  const field = useField(String(goal ?? ''), (text) => readNumber(scoreLimit(movement), text));
+  const isUnsaved = field.isChanged && field.value !== goal;
+
+  const save = useAction(async () => {
+    if (!field.check()) return;
+    const answer = await api.put(`goals/${movement.id}`, { targetValue: field.value });
+    amendCache(cache, ME, ({ goals }) => ({
+      goals: [...goals.filter(({ movementId }) => movementId !== movement.id), answer.goal],
+    }));
+    haptics.commit();
+  });
+
+  return (
+    <Card
+      label={movement.name}
+      aside={record ? `PR ${resultText(movement, record, loadUnit)}` : 'No PR yet'}
+    >
+      <AppText kind="heading" aria-live="polite">
+        {progressText(movement, goal, record)}
+      </AppText>
+      {record && (
+        <AppText kind="note" tone="secondary">
+          {nextRecordText(me.scores, movement)}
+        </AppText>
+      )}
+      {goal !== null && goal < record?.value && (
+        <Notice message={`This goal is below your PR of ${amount(movement, record.value)}.`} />
+      )}
+      <NumberField
+        label="Goal"
+        name={`${movement.name} goal`}
+        limit={scoreLimit(movement)}
+        startAt={record ? record.value + 1 : ownTarget(me, movement.id)?.targetValue}
+        onSubmitEditing={save.run}
+        {...field.input}
+      />
+      <FailureNotice error={save.error} />
+      {isUnsaved && (
+        <Button label="Save goal" aria-label={`Save goal: ${movement.name}`} onPress={save.run} />
+      )}
+      {save.busy && <BusyOverlay />}
+      <LeaveGuard when={isUnsaved} />
+    </Card>
+  );
+};
+
+const Goals = () => {
+  const { cycle } = useMe();
+  return (
+    <DetailScreen
+      eyebrow={cycleName(cycle.id)}
+      title="Goals"
+      summary={`Counted from your PR. Change them until ${fullDate(cycle.endDate)}.`}
+    >
+      {MOVEMENTS.map((movement) => (
+        <GoalCard key={`${cycle.id} ${movement.id}`} movement={movement} />
+      ))}
+    </DetailScreen>
+  );
+};
+
+export default Goals;

@@ -1,0 +1,5 @@
+import WeekResults from './WeekResults';
+
+const WeekSummary = ({ route }) => <WeekResults cycleId={route.params.cycleId} />;
+
+export default WeekSummary;

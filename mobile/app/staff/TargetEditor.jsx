@@ -1,0 +1,105 @@
+import {
+  checkFilled,
+  divisionName,
+  entryFor,
+  GUIDE_LENGTH,
+  movementById,
+  readNumber,
+  SCALING_NOTES_LENGTH,
+  targetLimit,
+} from '@fitness-benchmark-tracker/rules';
+import Button from '../../components/Button';
+import Card from '../../components/Card';
+import DetailScreen from '../../components/DetailScreen';
+import LeaveGuard from '../../components/LeaveGuard';
+import Loading from '../../components/Loading';
+import NumberField from '../../components/NumberField';
+import TextField from '../../components/TextField';
+import { useSession } from '../../context/SessionContext';
+import { allValid, checkedBy, useField } from '../../utils/useField';
+import { useGuides } from '../../utils/useGuides';
+import LoadField from '../scores/LoadField';
+import { useLoadField } from '../scores/useLoadField';
+import { useStaffAction } from './useStaffAction';
+
+const PROSE = { multiline: true, autoCapitalize: 'sentences', autoCorrect: true };
+
+const TargetForm = ({ heading, movement, target, guide }) => {
+  const { api } = useSession();
+  const value = useField(String(target.targetValue), (text) =>
+    readNumber(targetLimit(movement), text),
+  );
+  const load = useLoadField(target.recommendedLoadKg);
+  const notes = useField(target.scalingNotes, (text) => ({ value: text }));
+  const body = useField(
+    guide.body,
+    checkedBy((text) => checkFilled(text, 'the text of the guide')),
+  );
+  const isTargetChanged = value.value !== target.targetValue || load.isChanged || notes.isChanged;
+
+  // Only what changed is saved, so that the rest keeps following the network's program.
+  const save = useStaffAction(async () => {
+    const entry = `${movement.id}/${target.division}`;
+    if (isTargetChanged) {
+      await api.put(`staff/targets/${entry}`, {
+        targetValue: value.value,
+        recommendedLoadKg: load.value,
+        scalingNotes: notes.text,
+      });
+    }
+    if (body.isChanged) await api.put(`staff/guides/${entry}`, { body: body.text });
+    return 'Saved for your facility.';
+  });
+
+  const footer = (
+    <>
+      {save.outcome}
+      <Button label="Save" onPress={() => allValid(value, load, body) && save.run()} />
+    </>
+  );
+
+  return (
+    <DetailScreen {...heading} busy={save.busy} footer={footer}>
+      <Card>
+        <NumberField label="Target" limit={targetLimit(movement)} {...value.input} />
+        {movement.weighted && <LoadField movement={movement} field={load} />}
+      </Card>
+      <Card>
+        <TextField {...PROSE} label="Guide" maxLength={GUIDE_LENGTH} {...body.input} />
+        <TextField
+          {...PROSE}
+          label="Scaling notes"
+          maxLength={SCALING_NOTES_LENGTH}
+          {...notes.input}
+        />
+      </Card>
+      <LeaveGuard when={isTargetChanged || body.isChanged} />
+    </DetailScreen>
+  );
+};
+
+const TargetEditor = ({ route: { params } }) => {
+  const query = useGuides();
+  const movement = movementById(params.movementId);
+  const heading = { eyebrow: divisionName(params.division), title: movement.name };
+
+  // A form that opened on the cached copy could write another coach's change back out.
+  if (!query.data || !query.isFetchedAfterMount) {
+    return (
+      <DetailScreen {...heading}>
+        <Loading query={query} />
+      </DetailScreen>
+    );
+  }
+  const entryIn = (entries) => entryFor(entries, movement.id, params.division);
+  return (
+    <TargetForm
+      heading={heading}
+      movement={movement}
+      target={entryIn(query.data.targets)}
+      guide={entryIn(query.data.guides)}
+    />
+  );
+};
+
+export default TargetEditor;

@@ -1,0 +1,31 @@
+import { MOVEMENTS } from '@fitness-benchmark-tracker/rules';
+import Group from '../../components/Group';
+import ListRow from '../../components/ListRow';
+import RiseIn from '../../components/RiseIn';
+import { MOVEMENT_ICONS } from '../../constants/icons';
+import { useGuides } from '../../utils/useGuides';
+import TabScreen from './TabScreen';
+
+const Learn = ({ navigation }) => {
+  // Fetched here, so that a guide opens at once and is there offline.
+  useGuides();
+  return (
+    <TabScreen eyebrow="Standards and scaling" title="Learn">
+      <RiseIn>
+        <Group>
+          {MOVEMENTS.map(({ id, name, unit }) => (
+            <ListRow
+              key={id}
+              icon={MOVEMENT_ICONS[id]}
+              title={name}
+              subtitle={`As many ${unit} as you can in one minute`}
+              onPress={() => navigation.navigate('Guide', { movementId: id })}
+            />
+          ))}
+        </Group>
+      </RiseIn>
+    </TabScreen>
+  );
+};
+
+export default Learn;

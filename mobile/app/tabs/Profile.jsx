@@ -1,0 +1,103 @@
+import { divisionName, fullDate, isVerified } from '@fitness-benchmark-tracker/rules';
+import Card from '../../components/Card';
+import Group from '../../components/Group';
+import ListRow from '../../components/ListRow';
+import Segmented from '../../components/Segmented';
+import { UNIT_CHOICES } from '../../constants/choices';
+import { useMe } from '../../context/MeContext';
+import { usePreferences } from '../../context/PreferencesContext';
+import { facts } from '../../utils/format';
+import AccountActions from '../profile/AccountActions';
+import HealthSetting from '../profile/HealthSetting';
+import Reminders from '../profile/Reminders';
+import TabScreen from './TabScreen';
+
+const STATUS_NAMES = {
+  none: 'Not requested',
+  pending: 'Pending',
+  verified: 'Verified',
+  rejected: 'Rejected',
+};
+
+const STAFF_TOOLS = [
+  {
+    screen: 'PendingMembers',
+    icon: 'account-check',
+    title: 'Pending members',
+    subtitle: 'Approve or reject',
+  },
+  {
+    screen: 'WeekEditor',
+    icon: 'calendar-edit',
+    title: 'Benchmark week',
+    subtitle: 'Move its dates',
+  },
+  {
+    screen: 'LateEntry',
+    icon: 'clock-plus-outline',
+    title: 'Late entry',
+    subtitle: 'Let a member log after the week',
+  },
+  {
+    screen: 'ProgramEditor',
+    icon: 'bullseye-arrow',
+    title: 'Targets and guides',
+    subtitle: 'For each movement and division',
+  },
+];
+
+const Profile = ({ navigation }) => {
+  const { user, facility, division, cycle } = useMe();
+  const { loadUnit, prefer } = usePreferences();
+  const isStaff = user.role === 'staff';
+
+  return (
+    <TabScreen eyebrow={user.email} title="Profile">
+      <Group>
+        <ListRow
+          icon="map-marker"
+          title={facility?.name ?? 'Choose your gym'}
+          subtitle={facts(
+            isStaff ? 'Staff' : STATUS_NAMES[user.membershipStatus],
+            user.membershipNumber,
+          )}
+          onPress={isStaff ? undefined : () => navigation.navigate('Facility')}
+        />
+        {isVerified(user) && (
+          <ListRow
+            icon={division ? 'lock' : 'shield-star'}
+            title={division ? divisionName(division) : 'Pick a division'}
+            subtitle={
+              division
+                ? `Locked until ${fullDate(cycle.endDate)}`
+                : 'It sets your targets for this cycle'
+            }
+            onPress={() => navigation.navigate('Division')}
+          />
+        )}
+      </Group>
+      {isStaff && (
+        <Group label="Staff">
+          {STAFF_TOOLS.map(({ screen, ...row }) => (
+            <ListRow key={screen} {...row} onPress={() => navigation.navigate(screen)} />
+          ))}
+        </Group>
+      )}
+      <Group label="Settings">
+        <Card label="Show loads in">
+          <Segmented
+            label="Show loads in"
+            options={UNIT_CHOICES}
+            value={loadUnit}
+            onChange={(unit) => prefer({ loadUnit: unit })}
+          />
+        </Card>
+        {isVerified(user) && <HealthSetting />}
+        {isVerified(user) && <Reminders />}
+      </Group>
+      <AccountActions />
+    </TabScreen>
+  );
+};
+
+export default Profile;

@@ -1,0 +1,43 @@
+import { counted } from '@fitness-benchmark-tracker/rules';
+import Notice from '../../components/Notice';
+import { useMeQuery } from '../../context/MeContext';
+import { useOutbox, useOutboxState } from '../../context/OutboxContext';
+
+const OfflineNotice = () => {
+  const { error } = useMeQuery();
+  if (!error) return null;
+  return (
+    <Notice
+      tone="warning"
+      icon="cloud-off-outline"
+      title={error.code === 'no_network' ? 'Offline' : 'Cannot reach the server'}
+      message="Showing what this phone last saw. Habits and sessions still save; scores need a connection."
+    />
+  );
+};
+
+const RefusedNotice = () => {
+  const outbox = useOutbox();
+  const { refused } = useOutboxState();
+  if (refused.length === 0) return null;
+  return (
+    <Notice
+      tone="danger"
+      title={`${counted(refused.length, 'change')} refused`}
+      message={[...new Set(refused.map(({ reason }) => reason))].join(' ')}
+      actions={[
+        { label: 'Try again', onPress: outbox.retryRefused },
+        { label: 'Discard', onPress: outbox.discardRefused },
+      ]}
+    />
+  );
+};
+
+const SyncNotices = () => (
+  <>
+    <OfflineNotice />
+    <RefusedNotice />
+  </>
+);
+
+export default SyncNotices;

@@ -1,0 +1,15 @@
+import { MaterialDesignIcons } from '@react-native-vector-icons/material-design-icons';
+import { useTheme } from '../context/ThemeContext';
+
+// The box is sized outright, so nothing shifts when the icon font arrives.
+const Icon = ({ name, size = 20, tone = 'accent' }) => (
+  <MaterialDesignIcons
+    aria-hidden
+    name={name}
+    size={size}
+    color={useTheme()[tone]}
+    style={{ width: size, height: size, lineHeight: size }}
+  />
+);
+
+export default Icon;

@@ -1,0 +1,48 @@
+import { KeyboardAvoidingView, ScrollView, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { PAGE_WIDTH, space } from '../constants/theme';
+import { themedStyles } from '../context/ThemeContext';
+import BusyOverlay from './BusyOverlay';
+
+/** A scrolling page. Its `footer` stays in view above the keyboard. */
+const Screen = ({ header, footer, busy, bottomClearance = 0, refreshControl, children }) => {
+  const styles = useStyles();
+  const insets = useSafeAreaInsets();
+  const bottom = insets.bottom + space.l;
+
+  return (
+    // Padding on Android too: an edge-to-edge window is not resized for the keyboard.
+    <KeyboardAvoidingView
+      behavior="padding"
+      keyboardVerticalOffset={footer ? -insets.bottom : 0}
+      role="main"
+      style={[styles.screen, { paddingTop: insets.top }]}
+    >
+      <ScrollView
+        keyboardShouldPersistTaps="handled"
+        refreshControl={refreshControl}
+        contentContainerStyle={[
+          styles.column,
+          styles.page,
+          { paddingBottom: footer ? space.l : bottom + bottomClearance },
+        ]}
+      >
+        {header}
+        {children}
+      </ScrollView>
+      {footer && (
+        <View style={[styles.column, styles.footer, { paddingBottom: bottom }]}>{footer}</View>
+      )}
+      {busy && <BusyOverlay />}
+    </KeyboardAvoidingView>
+  );
+};
+
+const useStyles = themedStyles((theme) => ({
+  screen: { flex: 1, backgroundColor: theme.canvas },
+  column: { alignSelf: 'center', width: '100%', maxWidth: PAGE_WIDTH, paddingHorizontal: space.l },
+  page: { flexGrow: 1, gap: space.m, paddingTop: space.l },
+  footer: { gap: space.s, paddingTop: space.s },
+}));
+
+export default Screen;

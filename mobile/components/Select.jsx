@@ -1,0 +1,143 @@
+import { searchFor } from '@fitness-benchmark-tracker/rules';
+import { createContext, use, useMemo, useRef, useState } from 'react';
+import { View } from 'react-native';
+import { Dropdown } from 'react-native-element-dropdown';
+import { corner, space, TOUCH_SIZE } from '../constants/theme';
+import { themedStyles, useTheme } from '../context/ThemeContext';
+import { nameModal } from '../utils/nameModal';
+import AppText from './AppText';
+import FieldNote from './FieldNote';
+import Fill from './Fill';
+import Icon from './Icon';
+import PickerButton from './PickerButton';
+import TextField from './TextField';
+import Touchable from './Touchable';
+
+const ChoiceContext = createContext(null);
+
+// The library's own trigger and rows have no roles, so it only places and scrolls the list.
+const Option = ({ item, onLayout }) => {
+  const styles = useStyles();
+  const { value, choose, label } = use(ChoiceContext);
+  return (
+    <Touchable
+      ref={nameModal(label)}
+      role="option"
+      aria-selected={item.value === value}
+      style={styles.option}
+      onLayout={onLayout}
+      onPress={() => choose(item.value)}
+    >
+      <Fill>
+        <AppText kind="headline">{item.label}</AppText>
+        {item.detail && (
+          <AppText kind="note" tone="secondary">
+            {item.detail}
+          </AppText>
+        )}
+      </Fill>
+      {item.value === value && <Icon name="check" />}
+    </Touchable>
+  );
+};
+
+/** A dropdown of `options`, each `{ value, label, detail }`. `searchLabel` adds a search box. */
+const Select = ({ label, options, value, placeholder, searchLabel, problem, onChange }) => {
+  const styles = useStyles();
+  const theme = useTheme();
+  const dropdown = useRef(null);
+  const [isOpen, setOpen] = useState(false);
+  const [query, setQuery] = useState('');
+
+  const matching = useMemo(() => {
+    const matches = searchFor(query);
+    return options.filter((option) => matches(option.label, option.detail));
+  }, [options, query]);
+
+  const open = () => {
+    setQuery('');
+    dropdown.current.open();
+  };
+
+  const choose = (chosen) => {
+    dropdown.current.close();
+    onChange(chosen);
+  };
+
+  const searchBox = () => (
+    <View style={styles.search}>
+      <TextField
+        autoFocus
+        label={searchLabel}
+        value={query}
+        onChangeText={setQuery}
+        hint={matching.length === 0 ? 'Nothing matches. Try fewer letters.' : undefined}
+      />
+    </View>
+  );
+
+  return (
+    <View style={styles.select}>
+      <View>
+        <PickerButton
+          label={label}
+          text={options.find((option) => option.value === value)?.label}
+          placeholder={placeholder}
+          isOpen={isOpen}
+          onPress={open}
+        />
+        <ChoiceContext value={{ value, choose, label }}>
+          <Dropdown
+            ref={dropdown}
+            data={matching}
+            labelField="label"
+            valueField="value"
+            placeholder=""
+            accessibilityLabel={isOpen ? label : undefined}
+            mode="modal"
+            inverted={false}
+            autoScroll={false}
+            dropdownPosition="bottom"
+            search={Boolean(searchLabel)}
+            renderInputSearch={searchBox}
+            renderRightIcon={() => null}
+            flatListProps={{
+              role: matching.length > 0 ? 'listbox' : 'group',
+              accessibilityLabel: label,
+              CellRendererComponent: Option,
+              initialNumToRender: 20,
+            }}
+            backgroundColor={theme.backdrop}
+            style={styles.unseenTrigger}
+            containerStyle={styles.list}
+            onFocus={() => setOpen(true)}
+            onBlur={() => setOpen(false)}
+          />
+        </ChoiceContext>
+      </View>
+      <FieldNote problem={problem} />
+    </View>
+  );
+};
+
+const useStyles = themedStyles((theme) => ({
+  select: { gap: space.s },
+  unseenTrigger: { height: 0, overflow: 'hidden', visibility: 'hidden' },
+  list: {
+    maxHeight: 420,
+    borderWidth: 0,
+    borderRadius: corner.l,
+    overflow: 'hidden',
+    backgroundColor: theme.card,
+  },
+  search: { padding: space.l, paddingBottom: space.s },
+  option: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    minHeight: TOUCH_SIZE + space.xs,
+    paddingHorizontal: space.l,
+    paddingVertical: space.s,
+  },
+}));
+
+export default Select;

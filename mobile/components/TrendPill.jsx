@@ -1,0 +1,14 @@
+import { amount } from '@fitness-benchmark-tracker/rules';
+import Pill from './Pill';
+
+const TrendPill = ({ movement, change }) => {
+  if (change === 0) return <Pill icon="arrow-right" tone="secondary" label="Same" />;
+  const size = amount(movement, Math.abs(change));
+  return change > 0 ? (
+    <Pill icon="arrow-up" tone="success" label={`+${size}`} />
+  ) : (
+    <Pill icon="arrow-down" tone="warning" label={`−${size}`} />
+  );
+};
+
+export default TrendPill;

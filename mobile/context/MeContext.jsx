@@ -1,0 +1,51 @@
+import { MINUTE_MS } from '@fitness-benchmark-tracker/rules';
+import { useQuery, useQueryClient } from '@tanstack/react-query';
+import { createContext, use, useCallback, useEffect } from 'react';
+import { ME } from '../constants/queryKeys';
+import { onWakeUp } from '../services/wakeUps';
+import { useSession } from './SessionContext';
+import { useToday } from './TodayContext';
+
+const AWAITING_APPROVAL_MS = 5000;
+const REFRESH_MS = 5 * MINUTE_MS;
+
+const MeContext = createContext(null);
+
+/** A view of the one `GET /me` answer. It re-renders only when what `select` picks changes. */
+export const useMeQuery = (options) => {
+  const { api } = useSession();
+  return useQuery({
+    queryKey: ME,
+    queryFn: () => api.get('me'),
+    refetchOnMount: false,
+    ...options,
+  });
+};
+
+/** Refreshes whatever is on screen, joining a refresh that is already under way. */
+export const useRefresh = () => {
+  const cache = useQueryClient();
+  return useCallback(() => cache.invalidateQueries({}, { cancelRefetch: false }), [cache]);
+};
+
+// These two change at every tap, and have hooks of their own.
+const withoutDailyRecords = ({ habitDays, cycleSessions, ...me }) => me;
+
+const refetchInterval = ({ state: { data } }) =>
+  data?.user.membershipStatus === 'pending' ? AWAITING_APPROVAL_MS : REFRESH_MS;
+
+/** Draws `fallback` only when there is no copy from an earlier launch. */
+export const MeProvider = ({ fallback, children }) => {
+  const { data: me } = useMeQuery({ select: withoutDailyRecords, refetchInterval });
+  const refresh = useRefresh();
+  const today = useToday();
+
+  useEffect(() => {
+    refresh();
+    return onWakeUp(refresh);
+  }, [refresh, today]);
+
+  return me ? <MeContext value={me}>{children}</MeContext> : fallback;
+};
+
+export const useMe = () => use(MeContext);

@@ -1,0 +1,117 @@
+import { nextStamp, withItem, withoutItem } from '@fitness-benchmark-tracker/rules';
+import { OUTBOX_PART } from '../constants/storageKeys';
+import { isUnconfirmed } from './api';
+
+const FIRST_WAIT_MS = 2000;
+const LONGEST_WAIT_MS = 60_000;
+
+const EMPTY = { items: [], refused: [], lastStamp: null };
+
+const isForLater = (error) =>
+  isUnconfirmed(error) || ['rate_limited', 'signed_out'].includes(error.code);
+
+const sameAs = (sent) => (item) => JSON.stringify(item) === JSON.stringify(sent);
+
+/**
+ * The stored queue of edits. `send(item)` delivers one. An item leaves only when the server takes
+ * it, or refuses it outright; a refused one is set aside for the member to retry or discard.
+ */
+export const createOutbox = ({ storage, send }) => {
+  const listeners = new Set();
+  let state = null;
+  let lastChange = Promise.resolve();
+  let isRunning = false;
+  let isSending = false;
+  let failures = 0;
+  let retryTimer;
+
+  // One at a time, and each from storage, which a second browser tab may have added to.
+  const change = (apply) => {
+    const done = lastChange.then(async () => {
+      const stored = (await storage.readJson(OUTBOX_PART)) ?? EMPTY;
+      const changes = apply(stored);
+      if (changes) await storage.writeJson(OUTBOX_PART, { ...stored, ...changes });
+      state = { ...stored, ...changes };
+      listeners.forEach((listener) => listener());
+    });
+    lastChange = done.catch(() => {});
+    return done;
+  };
+
+  const sendFirst = async () => {
+    const [item] = state.items;
+    const refusals = [];
+    try {
+      await send(item);
+    } catch (error) {
+      if (isForLater(error)) throw error;
+      refusals.push({ item, reason: error.message });
+    }
+    await change(({ items, refused }) => {
+      const unchanged = items.find(sameAs(item));
+      // One that was edited on the way goes again, and is judged then.
+      return (
+        unchanged && { items: withoutItem(items, unchanged), refused: [...refused, ...refusals] }
+      );
+    });
+  };
+
+  const flush = async () => {
+    if (isSending || !state) return;
+    isSending = true;
+    clearTimeout(retryTimer);
+    try {
+      while (isRunning && state.items.length > 0) await sendFirst();
+      failures = 0;
+    } catch {
+      const waitMs = Math.min(LONGEST_WAIT_MS, FIRST_WAIT_MS * 2 ** failures++);
+      if (isRunning) retryTimer = setTimeout(flush, waitMs);
+    } finally {
+      isSending = false;
+    }
+  };
+
+  const changeAndFlush = async (apply) => {
+    await change(apply);
+    flush();
+  };
+
+  return {
+    flush,
+    snapshot: () => state,
+    subscribe: (listener) => {
+      listeners.add(listener);
+      return () => listeners.delete(listener);
+    },
+
+    start: () => {
+      isRunning = true;
+      return changeAndFlush(() => null);
+    },
+    stop: () => {
+      isRunning = false;
+      clearTimeout(retryTimer);
+    },
+
+    /**
+     * Resolves once the item is stored. `makeItem(items, stampAfter)` sees every earlier edit, so
+     * two quick taps add up; `stampAfter(stamp)` gives a time later than that stamp and our last.
+     */
+    add: (makeItem) =>
+      changeAndFlush(({ items, lastStamp }) => {
+        let stamp = lastStamp;
+        const stampAfter = (seen) =>
+          (stamp = nextStamp(Date.now(), seen > (stamp ?? '') ? seen : stamp));
+        const item = makeItem(items, stampAfter);
+        return item && { items: withItem(items, item), lastStamp: stamp };
+      }),
+
+    // Refused items go first, so that a later edit to the same day still wins.
+    retryRefused: () =>
+      changeAndFlush(({ items, refused }) => ({
+        items: [...refused.map(({ item }) => item), ...items].reduce(withItem, []),
+        refused: [],
+      })),
+    discardRefused: () => change(() => ({ refused: [] })),
+  };
+};

@@ -1,0 +1,38 @@
+import { amount, deviceDay, loadText, shortDate } from '@fitness-benchmark-tracker/rules';
+
+export const NO_VALUE = '–';
+
+/** Joins facts with a middle dot, leaving out the missing ones. */
+export const facts = (...parts) => parts.filter(Boolean).join(' · ');
+
+/** "45 kg", or null for a score with no load. */
+export const loadOf = ({ loadKg }, loadUnit) =>
+  loadKg === null ? null : loadText(loadUnit, loadKg);
+
+/** "38 reps at 45 kg" */
+export const resultText = (movement, score, loadUnit) =>
+  [amount(movement, score.value), loadOf(score, loadUnit)].filter(Boolean).join(' at ');
+
+export const targetText = (movement, target, loadUnit) =>
+  resultText(movement, { value: target.targetValue, loadKg: target.recommendedLoadKg }, loadUnit);
+
+/** "7 h 15 min", "45 min" */
+export const durationText = (minutes) =>
+  [
+    minutes >= 60 && `${Math.floor(minutes / 60)} h`,
+    (minutes < 60 || minutes % 60 > 0) && `${minutes % 60} min`,
+  ]
+    .filter(Boolean)
+    .join(' ');
+
+/** "7:05 PM" */
+export const clockText = (hours, minutes) =>
+  `${hours % 12 || 12}:${String(minutes).padStart(2, '0')} ${hours < 12 ? 'AM' : 'PM'}`;
+
+/** The time of day on this phone's clock. */
+export const timeText = (instant) =>
+  clockText(new Date(instant).getHours(), new Date(instant).getMinutes());
+
+/** "Jan 6, 7:05 PM" on this phone's clock. */
+export const momentText = (instant) =>
+  `${shortDate(deviceDay(new Date(instant).getTime()))}, ${timeText(instant)}`;
