@@ -20,6 +20,7 @@ export default [
     },
   },
   { ignores: ['mobile/**', 'rules/**'], languageOptions: { globals: globals.node } },
+  { files: ['e2e/**', 'bench/app/**'], languageOptions: { globals: globals.browser } },
   { files: ['mobile/*.js', 'mobile/testing/**'], languageOptions: { globals: globals.node } },
   {
     files: ['mobile/**/*.test.{js,jsx}', 'mobile/testing/**'],

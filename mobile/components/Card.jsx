@@ -12,7 +12,7 @@ const Card = ({ label, aside, children }) => {
     <PaperCard mode="contained" style={styles.card}>
       <View style={styles.content}>
         {label && (
-          <Row spread wraps>
+          <Row spread wraps style={styles.heading}>
             <AppText kind="eyebrow" tone="secondary" role="heading" aria-level={2}>
               {label}
             </AppText>
@@ -33,6 +33,8 @@ const Card = ({ label, aside, children }) => {
 
 const useStyles = themedStyles((theme) => ({
   card: { borderRadius: corner.l },
+  // As tall as a pill, so that one can come and go without moving the card.
+  heading: { minHeight: 24, marginVertical: -space.xs },
   content: { padding: space.l, gap: space.m, borderRadius: corner.l, boxShadow: theme.cardShadow },
 }));
 

@@ -43,7 +43,7 @@ const MovementRing = ({ movement, score, percent, target, cycleId, loadUnit, siz
         {progress}
       </AppText>
       {detail ? (
-        <AppText kind="small" tone={target ? 'secondary' : 'accent'} centered>
+        <AppText kind="small" tone="secondary" centered>
           {detail}
         </AppText>
       ) : null}

@@ -41,7 +41,7 @@ const Notice = ({ tone = 'accent', icon = ICONS[tone], title, message, actions =
           {message && <AppText kind="note">{message}</AppText>}
         </View>
         {actions.length > 0 && (
-          <Row wraps style={styles.actions}>
+          <Row wraps gap={space.xl} rowGap={0} style={styles.actions}>
             {actions.map((action) => (
               <Button key={action.label} kind="link" compact {...action} />
             ))}
@@ -60,7 +60,7 @@ const styles = StyleSheet.create({
     borderRadius: corner.l,
   },
   words: { gap: 2, minHeight: 20, justifyContent: 'center' },
-  actions: { rowGap: 0, columnGap: space.xl, marginBottom: -10 },
+  actions: { marginBottom: -10 },
 });
 
 export default Notice;

@@ -32,7 +32,7 @@ const PickerButton = ({ label, text, placeholder, icon = 'chevron-down', isOpen,
 };
 
 const useStyles = themedStyles((theme) => ({
-  field: { gap: space.s },
+  field: { gap: 6, paddingBottom: space.xs },
   box: {
     flexDirection: 'row',
     alignItems: 'center',

@@ -2,9 +2,15 @@ import { StyleSheet, View } from 'react-native';
 import { space } from '../constants/theme';
 
 /** Side by side. With `wraps`, what does not fit moves down, as it must when text is large. */
-const Row = ({ gap = space.s, spread, wraps, style, ...props }) => (
+const Row = ({ gap = space.s, rowGap = gap, spread, wraps, style, ...props }) => (
   <View
-    style={[styles.row, { gap }, spread && styles.spread, wraps && styles.wraps, style]}
+    style={[
+      styles.row,
+      { columnGap: gap, rowGap },
+      spread && styles.spread,
+      wraps && styles.wraps,
+      style,
+    ]}
     {...props}
   />
 );

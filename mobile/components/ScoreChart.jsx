@@ -12,7 +12,7 @@ import Touchable from './Touchable';
 const PLOT_HEIGHT = 130;
 const INSET = 10;
 const HEIGHT = PLOT_HEIGHT + 2 * INSET;
-const AXIS_WIDTH = 30;
+const AXIS_WIDTH = 28;
 
 const Plot = ({ points, width, rules, targetY, selectedId }) => {
   const theme = useTheme();
@@ -124,7 +124,7 @@ const ScoreChart = ({ scores, targetValue, selectedId, describe, onSelect }) => 
 };
 
 const styles = StyleSheet.create({
-  chart: { alignItems: 'flex-start' },
+  chart: { alignItems: 'flex-start', marginRight: -space.m },
   axis: { width: AXIS_WIDTH, height: HEIGHT },
   tick: { position: 'absolute' },
   plot: { position: 'absolute' },

@@ -109,7 +109,7 @@ const Select = ({ label, options, value, placeholder, searchLabel, problem, onCh
             }}
             backgroundColor={theme.backdrop}
             style={styles.unseenTrigger}
-            containerStyle={styles.list}
+            containerStyle={[styles.list, searchLabel && styles.clearOfKeyboard]}
             onFocus={() => setOpen(true)}
             onBlur={() => setOpen(false)}
           />
@@ -130,6 +130,7 @@ const useStyles = themedStyles((theme) => ({
     overflow: 'hidden',
     backgroundColor: theme.card,
   },
+  clearOfKeyboard: { marginTop: space.xxl + space.xl, marginBottom: 'auto' },
   search: { padding: space.l, paddingBottom: space.s },
   option: {
     flexDirection: 'row',

@@ -52,7 +52,7 @@ const TextField = ({
 };
 
 const useStyles = themedStyles((theme) => ({
-  field: { gap: space.s },
+  field: { gap: 6, paddingBottom: space.xs },
   box: { flex: 1, minWidth: 0, backgroundColor: 'transparent' },
   outline: { borderRadius: corner.m, backgroundColor: theme.well },
   // A browser gives an input a width of its own, which would push the row past a small screen.

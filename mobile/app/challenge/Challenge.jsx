@@ -66,7 +66,7 @@ const Challenge = () => {
     <DetailScreen
       eyebrow={facts(cycleName(cycle.id), counted(cycleTotal, 'session'))}
       title="Challenge"
-      summary="Every session counts, also two on one day."
+      summary="Every session counts, even two in one day."
       busy={showMore.busy}
     >
       <SyncNotices />

@@ -37,7 +37,7 @@ const HabitRings = () => {
   const today = useToday();
   return (
     <Card label="Habits" aside={`Last ${HABIT_RING_DAYS} days`}>
-      <Row wraps gap={0} style={styles.rings}>
+      <Row wraps gap={0} rowGap={space.m} style={styles.rings}>
         {HABITS.map((habit) => (
           <HabitRing key={habit.id} {...habit} count={habitRingDays(days, habit.id, today)} />
         ))}
@@ -47,7 +47,7 @@ const HabitRings = () => {
 };
 
 const styles = StyleSheet.create({
-  rings: { rowGap: space.m, marginHorizontal: -space.s },
+  rings: { marginHorizontal: -space.s },
   habit: { flexGrow: 1, alignItems: 'center', gap: 3, paddingHorizontal: 1 },
 });
 

@@ -20,11 +20,16 @@ const Step = ({ movement, cycleId, onNext, onDone }) => {
   // An open form stays if the week closes meanwhile: a save whose reply was lost can still be confirmed.
   const [wasOpen] = useState(isOpen);
 
+  const goOn = (next) => {
+    setAnswer(null);
+    onNext(next);
+  };
+
   if (answer) {
     const left = unloggedMovements(withScore(me.scores, answer.score), cycleId);
     if (left.length === 0) return <WeekResults cycleId={cycleId} answer={answer} />;
     return (
-      <ScoreSaved movement={movement} answer={answer} left={left} onNext={onNext} onDone={onDone} />
+      <ScoreSaved movement={movement} answer={answer} left={left} onNext={goOn} onDone={onDone} />
     );
   }
   if (isOpen || wasOpen)

@@ -18,7 +18,7 @@ const MovementRings = () => {
 
   return (
     <Card label="Targets" aside={me.division && divisionName(me.division)}>
-      <Row wraps gap={0} style={styles.grid}>
+      <Row wraps gap={0} rowGap={space.l} style={styles.grid}>
         {MOVEMENTS.map((movement) => {
           const target = ownTarget(me, movement.id);
           return (
@@ -51,7 +51,7 @@ const MovementRings = () => {
 };
 
 const styles = StyleSheet.create({
-  grid: { alignItems: 'flex-start', rowGap: space.l },
+  grid: { alignItems: 'flex-start' },
   cell: { flexGrow: 1, minWidth: '50%', maxWidth: '100%' },
 });
 

@@ -3,6 +3,7 @@ import AppText from '../../components/AppText';
 import Button from '../../components/Button';
 import Card from '../../components/Card';
 import DetailScreen from '../../components/DetailScreen';
+import MovementChips from '../../components/MovementChips';
 import MovementRing from '../../components/MovementRing';
 import RiseIn from '../../components/RiseIn';
 import Row from '../../components/Row';
@@ -59,6 +60,9 @@ const ScoreSaved = ({ movement, answer, left, onNext, onDone }) => {
               >{`against ${cycleName(previous.cycleId)}`}</AppText>
             </Row>
           )}
+        </Card>
+        <Card label="So far">
+          <MovementChips scores={me.scores} cycleId={score.cycleId} onPick={onNext} />
         </Card>
       </RiseIn>
     </DetailScreen>

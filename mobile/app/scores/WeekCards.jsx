@@ -1,49 +1,21 @@
 import {
-  amount,
   counted,
   cycleName,
   daysBetween,
   fullDate,
   isWeekOpen,
-  MOVEMENTS,
   nextWeekToOpen,
-  scoreInCycle,
   shortDate,
   weekDates,
 } from '@fitness-benchmark-tracker/rules';
 import { useNavigation } from '@react-navigation/native';
-import AppText from '../../components/AppText';
 import Button from '../../components/Button';
 import Card from '../../components/Card';
-import Icon from '../../components/Icon';
 import ListRow from '../../components/ListRow';
-import Row from '../../components/Row';
-import Touchable from '../../components/Touchable';
-import { corner, space, TOUCH_SIZE } from '../../constants/theme';
+import MovementChips from '../../components/MovementChips';
 import { useMe } from '../../context/MeContext';
-import { themedStyles } from '../../context/ThemeContext';
 import { momentText } from '../../utils/format';
 import { openCycleIds, unloggedMovements } from '../../utils/program';
-
-const MovementChip = ({ movement, score, onPress }) => {
-  const styles = useStyles();
-  return (
-    <Touchable
-      aria-label={`${movement.name}: ${score ? `${amount(movement, score.value)}, done` : 'to do'}`}
-      style={[styles.chip, score && styles.done]}
-      onPress={onPress}
-    >
-      <Icon
-        name={score ? 'check-circle' : 'circle-outline'}
-        size={18}
-        tone={score ? 'success' : 'secondary'}
-      />
-      <AppText kind="strong" style={styles.name}>
-        {movement.name}
-      </AppText>
-    </Touchable>
-  );
-};
 
 const headingFor = ({ cycle, today, lateEntries }, cycleId) => {
   if (cycleId === cycle.id && isWeekOpen(cycle, today)) {
@@ -65,16 +37,7 @@ const OpenWeek = ({ cycleId }) => {
 
   return (
     <Card {...headingFor(me, cycleId)}>
-      <Row wraps>
-        {MOVEMENTS.map((movement) => (
-          <MovementChip
-            key={movement.id}
-            movement={movement}
-            score={scoreInCycle(me.scores, movement.id, cycleId)}
-            onPress={() => log(movement)}
-          />
-        ))}
-      </Row>
+      <MovementChips scores={me.scores} cycleId={cycleId} onPick={log} />
       {next ? (
         <Button label={`Log ${next.name.toLowerCase()}`} onPress={() => log(next)} />
       ) : (
@@ -113,22 +76,5 @@ const WeekCards = () => {
     </>
   );
 };
-
-const useStyles = themedStyles((theme) => ({
-  chip: {
-    flexDirection: 'row',
-    alignItems: 'center',
-    flexGrow: 1,
-    gap: 6,
-    minWidth: '48%',
-    maxWidth: '100%',
-    minHeight: TOUCH_SIZE,
-    paddingHorizontal: space.s + 2,
-    borderRadius: corner.m,
-    backgroundColor: theme.well,
-  },
-  done: { backgroundColor: theme.tints.success },
-  name: { flexShrink: 1 },
-}));
 
 export default WeekCards;

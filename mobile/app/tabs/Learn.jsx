@@ -18,7 +18,7 @@ const Learn = ({ navigation }) => {
               key={id}
               icon={MOVEMENT_ICONS[id]}
               title={name}
-              subtitle={`As many ${unit} as you can in one minute`}
+              subtitle={`Most ${unit} in one minute`}
               onPress={() => navigation.navigate('Guide', { movementId: id })}
             />
           ))}

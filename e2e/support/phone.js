@@ -1,0 +1,86 @@
+// Where the web build keeps its sign-in.
+const SESSION_KEY = 'session';
+
+const PHONE = {
+  viewport: { width: 390, height: 844 },
+  timezoneId: 'America/Chicago',
+  colorScheme: 'dark',
+  reducedMotion: 'reduce',
+};
+
+// Chromium logs each refused or dropped request, and Paper's input asks the web for a native driver.
+const NOT_OURS = /^(Failed to load resource|Animated: `useNativeDriver`)/;
+
+/**
+ * One phone: a browser context of its own. With `email` it starts signed in. It counts taps, lists
+ * API calls, and collects in `faults` any console complaint or request to another host.
+ */
+export const openPhone = async (browser, gym, { email, ...options } = {}) => {
+  const session = email && [{ name: SESSION_KEY, value: JSON.stringify(await gym.signIn(email)) }];
+  const context = await browser.newContext({
+    ...PHONE,
+    storageState: session && { cookies: [], origins: [{ origin: gym.url, localStorage: session }] },
+    ...options,
+  });
+  context.setDefaultTimeout(20_000);
+  await context.clock.install({ time: gym.clock() });
+  const page = await context.newPage();
+
+  const faults = [];
+  const calls = [];
+  page.on('pageerror', (error) => faults.push(error.stack));
+  page.on('console', (message) => {
+    if (['error', 'warning'].includes(message.type()) && !NOT_OURS.test(message.text()))
+      faults.push(message.text());
+  });
+  page.on('request', (request) => {
+    const { origin, pathname } = new URL(request.url());
+    if (origin !== gym.url) faults.push(`Asked another host: ${request.url()}`);
+    if (request.resourceType() === 'fetch') calls.push(`${request.method()} ${pathname}`);
+  });
+
+  const find = (role, name) => page.getByRole(role, { name, exact: typeof name === 'string' });
+  const text = (words) => page.getByText(words).filter({ visible: true }).first();
+
+  const phone = {
+    page,
+    context,
+    faults,
+    calls,
+    taps: 0,
+    find,
+    tap: async (name, role = 'button') => {
+      phone.taps += 1;
+      await find(role, name).last().click();
+    },
+    tab: (name) => phone.tap(name, 'tab'),
+    field: (name) =>
+      page.getByLabel(name, { exact: true }).and(page.locator('input:visible, textarea:visible')),
+    type: (name, typed) => phone.field(name).fill(typed),
+    /** Waits for the words, or with a role for the element of that name, to be on screen. */
+    sees: (words, role) => (role ? find(role, words).first() : text(words)).waitFor(),
+    seesNo: (words, role) =>
+      (role ? find(role, words).first() : text(words)).waitFor({ state: 'hidden' }),
+    isOn: (title) => page.getByRole('heading', { level: 1, name: title, exact: true }).waitFor(),
+    isTicked: (name, checked = true) => page.getByRole('checkbox', { name, checked }).waitFor(),
+    relaunch: () => page.goto(gym.url),
+    /** Cuts the API only: a phone still has the app itself, so it can be relaunched. */
+    loseSignal: () =>
+      context.route('**/*', (route) =>
+        route.request().resourceType() === 'fetch' ? route.abort() : route.continue(),
+      ),
+    regainSignal: async () => {
+      await context.unrouteAll({ behavior: 'wait' });
+      await page.evaluate(() => dispatchEvent(new Event('online')));
+    },
+    waitForCache: (words) =>
+      page.waitForFunction(
+        (wanted) => Object.values(localStorage).some((value) => value.includes(wanted)),
+        words,
+      ),
+    stored: () => page.evaluate(() => ({ ...localStorage })),
+    foreground: () => page.evaluate(() => document.dispatchEvent(new Event('visibilitychange'))),
+  };
+  await phone.relaunch();
+  return phone;
+};
