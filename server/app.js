@@ -10,6 +10,7 @@ import { answerError, answerUnknownRoute, BODY_LIMIT_BYTES } from './http/errors
 import { healthRoutes } from './http/health.js';
 import { WEB_BUILD_FOLDER, webApp } from './http/webApp.js';
 import { membershipRoutes } from './membership/routes.js';
+import { keepHeapSmall } from './memory.js';
 import { programRoutes } from './program/routes.js';
 import { scoreRoutes } from './scores/routes.js';
 import { sessionRoutes } from './sessions/routes.js';
@@ -18,6 +19,15 @@ import { staffRoutes } from './staff/routes.js';
 
 const DEFAULT_REQUESTS_PER_MINUTE = 1200;
 const REQUEST_TIMEOUT_MS = 30_000;
+
+// Answers are small and repetitive. The quickest level, with no stream or thread, shrinks them
+// nearly as far for a fraction of the time and memory.
+const API_COMPRESSION = {
+  encodings: ['gzip'],
+  globalDecompression: false,
+  zlibOptions: { level: 1 },
+  syncThreshold: 128 * 1024,
+};
 
 const ROUTES = [
   healthRoutes,
@@ -66,10 +76,11 @@ export const buildServer = ({
   app.decorate('isStandIn', isStandIn);
   app.setErrorHandler(answerError);
   app.setNotFoundHandler(answerUnknownRoute);
+  app.addHook('onListen', keepHeapSmall);
   allowEmptyBodies(app);
 
-  app.register(compress, { encodings: ['gzip'], globalDecompression: false });
   app.register(async (api) => {
+    await api.register(compress, API_COMPRESSION);
     await addAccessControl(api, { requestsPerMinute });
     for (const routes of ROUTES) api.register(routes);
   });

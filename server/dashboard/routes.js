@@ -8,7 +8,7 @@ import { found } from '../http/refuse.js';
 import { answers, boolean, division, listOf, object, orNull, string } from '../http/schemas.js';
 import { divisionInCycle, facilityById } from '../membership/queries.js';
 import { facility, userFields } from '../membership/schemas.js';
-import { gymCalendar, openLateEntries } from '../program/calendar.js';
+import { currentCycle, gymCalendar, openLateEntries } from '../program/calendar.js';
 import { facilityTargets } from '../program/content.js';
 import { cycle, lateEntry, target } from '../program/schemas.js';
 import { scoresOfMember } from '../scores/queries.js';
@@ -19,16 +19,22 @@ import { settingsFields } from '../settings/schemas.js';
 
 const NO_RECORDS = { scores: [], goals: [], lateEntries: [], habitDays: [], cycleSessions: [] };
 
-const recordsOf = async (db, userId, calendar, now) => {
+/** Awaits an object's values side by side, so that their reads travel together. */
+const allOf = async (pending) => {
+  const values = await Promise.all(Object.values(pending));
+  return Object.fromEntries(Object.keys(pending).map((name, index) => [name, values[index]]));
+};
+
+const recordsOf = (db, userId, thisCycle, now) => {
   // Two spare days cover the ring of a phone in any time zone.
   const lastDay = latestDayAnywhere(now);
   const firstDay = addDays(lastDay, -HABIT_RING_DAYS - 1);
   return {
-    scores: await scoresOfMember(db, userId),
-    goals: await goalsInCycle(db, userId, calendar.cycle.id),
-    lateEntries: await openLateEntries(db, userId, now),
-    habitDays: await habitDaysBetween(db, userId, firstDay, lastDay),
-    cycleSessions: await sessionsInCycle(db, userId, calendar.cycle),
+    scores: scoresOfMember(db, { userId }),
+    goals: goalsInCycle(db, userId, thisCycle.id),
+    lateEntries: openLateEntries(db, userId, now),
+    habitDays: habitDaysBetween(db, userId, firstDay, lastDay),
+    cycleSessions: sessionsInCycle(db, userId, thisCycle),
   };
 };
 
@@ -61,16 +67,22 @@ export const dashboardRoutes = async (app) => {
     },
     async ({ member }) => {
       const now = clock();
-      const user = found(await userById(db, member.id));
-      const calendar = await gymCalendar(db, member, now);
+      const thisCycle = currentCycle(member, now);
+      const { user, calendar, ...others } = await allOf({
+        user: userById(db, member.id),
+        calendar: gymCalendar(db, member, now),
+        facility: facilityById(db, member.facilityId),
+        division: divisionInCycle(db, member.id, thisCycle.id),
+        targets: facilityTargets(db, member.facilityId),
+        ...(isVerified(member) ? recordsOf(db, member.id, thisCycle, now) : NO_RECORDS),
+      });
+      // The standing that chose the records, so that an approval just now cannot show as empty.
+      const { role, membershipStatus } = member;
       return {
-        user,
+        user: { ...found(user), role, membershipStatus },
         settings: user,
-        facility: await facilityById(db, member.facilityId),
         ...calendar,
-        division: await divisionInCycle(db, member.id, calendar.cycle.id),
-        targets: await facilityTargets(db, member.facilityId),
-        ...(isVerified(user) ? await recordsOf(db, member.id, calendar, now) : NO_RECORDS),
+        ...others,
         isStandIn,
       };
     },

@@ -1,4 +1,5 @@
 import { cycleById, cycleOfDay, DAY_MS, LATE_ENTRY_DAYS, shiftCycle } from '#rules';
+import { compiledOnce } from '../database/compiledOnce.js';
 import { upsert } from '../database/conflicts.js';
 import { refuse } from '../http/refuse.js';
 import { dayInZone, instant } from '../time.js';
@@ -11,17 +12,21 @@ export const currentCycle = (member, now) => cycleOfDay(gymDay(member, now));
 export const namedCycle = (cycleId) =>
   cycleById(cycleId) ?? refuse('not_found', { reason: 'There is no cycle with that id.' });
 
+const movedWeeks = compiledOnce((db, { facilityId, cycleId, nextCycleId }) =>
+  db
+    .selectFrom('benchmarkWeeks')
+    .select(['cycleId as id', 'benchmarkWeekStart', 'benchmarkWeekEnd'])
+    .where('facilityId', '=', facilityId)
+    .where('cycleId', 'in', [cycleId, nextCycleId]),
+);
+
 /** Today at the member's gym, with this cycle and the next as that gym has scheduled them. */
 export const gymCalendar = async (db, member, now) => {
   const today = gymDay(member, now);
   const cycle = cycleOfDay(today);
   const nextCycle = shiftCycle(cycle.id, 1);
-  const weeks = await db
-    .selectFrom('benchmarkWeeks')
-    .select(['cycleId as id', 'benchmarkWeekStart', 'benchmarkWeekEnd'])
-    .where('facilityId', '=', member.facilityId)
-    .where('cycleId', 'in', [cycle.id, nextCycle.id])
-    .execute();
+  const { facilityId } = member;
+  const weeks = await movedWeeks(db, { facilityId, cycleId: cycle.id, nextCycleId: nextCycle.id });
   const scheduled = (each) => ({ ...each, ...weeks.find(({ id }) => id === each.id) });
   return { today, cycle: scheduled(cycle), nextCycle: scheduled(nextCycle) };
 };

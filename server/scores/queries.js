@@ -1,3 +1,4 @@
+import { compiledOnce, pick } from '../database/compiledOnce.js';
 import { atomically } from '../database/conflicts.js';
 import { scoreFields } from './schemas.js';
 
@@ -5,32 +6,32 @@ import { scoreFields } from './schemas.js';
 // moves to scoreRevisions, receipt and all, when it is edited or replaced. So a first log is one
 // insert, and any save can be answered again.
 
+const VERSIONED = ['value', 'loadKg', 'editedAt', 'requestId', 'previousBest', 'version'];
+const FIXED = ['id', 'userId', 'movementId', 'cycleId', 'recordedAt'];
+
 const ownScores = (db, userId) => db.selectFrom('scores').where('userId', '=', userId);
 
-export const scoresOfMember = (db, userId) =>
-  ownScores(db, userId)
-    .select(Object.keys(scoreFields))
-    .orderBy('movementId')
-    .orderBy('cycleId')
-    .execute();
+export const scoresOfMember = compiledOnce((db, { userId }) =>
+  ownScores(db, userId).select(Object.keys(scoreFields)).orderBy('movementId').orderBy('cycleId'),
+);
 
 export const scoreOfMember = (db, userId, id) =>
   ownScores(db, userId).selectAll().where('id', '=', id).executeTakeFirst();
 
-export const scoresOfMovement = (db, userId, movementId) =>
-  ownScores(db, userId).selectAll().where('movementId', '=', movementId).execute();
+export const scoresOfMovement = compiledOnce((db, { userId, movementId }) =>
+  ownScores(db, userId).selectAll().where('movementId', '=', movementId),
+);
 
 /** The score as that request left it, where it has been changed since. */
-export const revisedScoreOfRequest = (db, { userId, movementId, requestId }) =>
+export const revisedScoresOfRequest = compiledOnce((db, { userId, movementId, requestId }) =>
   db
     .selectFrom('scoreRevisions as was')
     .innerJoin('scores', 'scores.id', 'was.scoreId')
-    .select(['id', 'userId', 'cycleId', 'movementId', 'recordedAt'])
-    .select(['was.value', 'was.loadKg', 'was.editedAt', 'was.previousBest'])
+    .select([...FIXED, ...VERSIONED.map((column) => `was.${column}`)])
     .where('was.requestId', '=', requestId)
     .where('userId', '=', userId)
-    .where('movementId', '=', movementId)
-    .executeTakeFirst();
+    .where('movementId', '=', movementId),
+);
 
 export const revisionsOf = (db, scoreId, limit) =>
   db
@@ -41,26 +42,41 @@ export const revisionsOf = (db, scoreId, limit) =>
     .limit(limit)
     .execute();
 
-/** Returns the changed score, or null if it was changed by someone else since it was read. */
-export const updateScore = async (db, score, changes) =>
-  (await db
+const insertRow = compiledOnce((db, score) =>
+  db
+    .insertInto('scores')
+    .values(pick(score, [...FIXED, ...VERSIONED, 'hidden']))
+    .onConflict((conflict) => conflict.doNothing())
+    .returning('id'),
+);
+
+const updateRow = compiledOnce((db, score) =>
+  db
     .updateTable('scores')
-    .set({ ...changes, version: score.version + 1 })
+    .set(pick(score, [...VERSIONED, 'hidden']))
     .where('id', '=', score.id)
-    .where('version', '=', score.version)
-    .returningAll()
-    .executeTakeFirst()) ?? null;
+    .where('version', '=', score.versionRead)
+    .returning('id'),
+);
+
+const keepRevision = compiledOnce((db, score) =>
+  db.insertInto('scoreRevisions').values({ scoreId: score.id, ...pick(score, VERSIONED) }),
+);
+
+/** Returns the score, or null if someone else has filled its slot. */
+export const insertScore = async (db, score) =>
+  (await insertRow(db, score)).length > 0 ? score : null;
+
+/** Returns the changed score, or null if it was changed by someone else since it was read. */
+export const updateScore = async (db, score, changes) => {
+  const changed = { ...score, ...changes, version: score.version + 1, versionRead: score.version };
+  return (await updateRow(db, changed)).length > 0 ? changed : null;
+};
 
 /** As `updateScore`, but keeps what the score was. */
 export const reviseScore = (db, score, changes) =>
   atomically(db, async (trx) => {
     const revised = await updateScore(trx, score, changes);
-    if (revised) {
-      const { id: scoreId, version, value, loadKg, editedAt, requestId, previousBest } = score;
-      await trx
-        .insertInto('scoreRevisions')
-        .values({ scoreId, version, value, loadKg, editedAt, requestId, previousBest })
-        .execute();
-    }
+    if (revised) await keepRevision(trx, score);
     return revised;
   });

@@ -30,7 +30,7 @@ export const scoreRoutes = async (app) => {
         response: answers({ scores: listOf(score) }),
       },
     },
-    async ({ member }) => ({ scores: await scoresOfMember(db, member.id) }),
+    async ({ member }) => ({ scores: await scoresOfMember(db, { userId: member.id }) }),
   );
 
   app.post(

@@ -8,11 +8,11 @@ import {
   scoreInCycle,
   weekClosedRefusal,
 } from '#rules';
-import { insertIfAbsent, untilWritten } from '../database/conflicts.js';
+import { untilWritten } from '../database/conflicts.js';
 import { enforce, refuse } from '../http/refuse.js';
 import { gymCalendar, namedCycle, openLateEntries } from '../program/calendar.js';
 import { instant } from '../time.js';
-import { revisedScoreOfRequest, reviseScore, scoresOfMovement } from './queries.js';
+import { insertScore, revisedScoresOfRequest, reviseScore, scoresOfMovement } from './queries.js';
 
 // A save always leaves its score visible, so that is how a repeated request sees it too.
 const answerFor = (saved) => ({
@@ -24,7 +24,7 @@ const answerFor = (saved) => ({
 const findEarlierSave = async (db, save, scores) => {
   const unchanged = scores.find((score) => score.requestId === save.requestId);
   if (unchanged || !scores.some(({ editedAt }) => editedAt)) return unchanged;
-  return revisedScoreOfRequest(db, save);
+  return (await revisedScoresOfRequest(db, save))[0];
 };
 
 /** The cycle that the score lands in: open by its benchmark week, or by a coach's late entry. */
@@ -39,26 +39,24 @@ const openCycleId = async (db, member, wantedId, now) => {
   return cycleId;
 };
 
-const logFirstScore = async (db, fields, now) => {
-  const score = {
+const logFirstScore = (db, fields, now) =>
+  insertScore(db, {
     ...fields,
     id: randomUUID(),
     recordedAt: instant(now),
     editedAt: null,
     version: 1,
-  };
-  return (await insertIfAbsent(db, 'scores', score)) ? score : null;
-};
+  });
 
 /** Logs or replaces a score. The same `requestId` gets the same answer, however much later. */
 export const saveScore = (db, member, request, now) => {
   const { movementId, value, loadKg = null } = request;
-  const requestId = request.requestId.toLowerCase();
+  const save = { userId: member.id, movementId, requestId: request.requestId.toLowerCase() };
   enforce(checkScore(movementById(movementId), { value, loadKg }));
 
   return untilWritten(async () => {
-    const scores = await scoresOfMovement(db, member.id, movementId);
-    const earlier = await findEarlierSave(db, { userId: member.id, movementId, requestId }, scores);
+    const scores = await scoresOfMovement(db, save);
+    const earlier = await findEarlierSave(db, save, scores);
     if (earlier) return answerFor(earlier);
 
     const cycleId = await openCycleId(db, member, request.cycleId, now);
@@ -66,10 +64,10 @@ export const saveScore = (db, member, request, now) => {
     if (existing && !request.replace) refuse('score_exists', { existing });
 
     const previousBest = personalRecord(scores, movementId)?.value ?? null;
-    const fields = { value, loadKg, hidden: false, requestId, previousBest };
+    const fields = { ...save, cycleId, value, loadKg, hidden: false, previousBest };
     const saved = existing
       ? await reviseScore(db, existing, { ...fields, editedAt: instant(now) })
-      : await logFirstScore(db, { ...fields, userId: member.id, movementId, cycleId }, now);
+      : await logFirstScore(db, fields, now);
     return saved && answerFor(saved);
   });
 };
