@@ -130,3 +130,16 @@ scene('deleting the account empties the phone and frees the email', async ({ ope
   await signUp(phone, MEMBER, '737 555 0190');
   await phone.isOn('Enter your code');
 });
+
+scene('the browser’s Back button leaves a signed-in member on the Dashboard', async ({ open }) => {
+  const phone = await open();
+  await phone.tap('Sign in');
+  await signInWith(phone, MEMBER, DEMO_PASSWORD);
+  await enterCode(phone);
+  await phone.isOn('Dashboard');
+  await phone.page.goBack();
+  await phone.tap(/^Challenge/);
+  await phone.isOn('Challenge');
+  await phone.page.goBack();
+  await phone.isOn('Dashboard');
+});

@@ -41,6 +41,8 @@ module.exports = () => {
     userInterfaceStyle: 'automatic',
     icon: './assets/icon.png',
     extra: { apiUrl: readApiUrl(process.env) },
+    // Memoises components at build time, so that a tap redraws only what it changed.
+    experiments: { reactCompiler: true },
     ios: {
       bundleIdentifier: appId,
       buildNumber,
@@ -83,7 +85,7 @@ module.exports = () => {
         '@kingstinct/react-native-healthkit',
         {
           NSHealthShareUsageDescription:
-            'Your steps and sleep are added to your daily habits, which you and your gym’s staff can see.',
+            'Your steps and sleep are added to your daily habits and saved on your gym’s server.',
           // Never shown, and grants nothing: the App Store rejects a HealthKit upload without it.
           NSHealthUpdateUsageDescription: 'This app only reads from Health and never writes to it.',
           background: false,

@@ -15,7 +15,7 @@ const NOT_OURS = /^(Failed to load resource|Animated: `useNativeDriver`)/;
  * One phone: a browser context of its own. With `email` it starts signed in. It counts taps, lists
  * API calls, and collects in `faults` any console complaint or request to another host.
  */
-export const openPhone = async (browser, gym, { email, ...options } = {}) => {
+export const openPhone = async (browser, gym, { email, onRealClock, ...options } = {}) => {
   const session = email && [{ name: SESSION_KEY, value: JSON.stringify(await gym.signIn(email)) }];
   const context = await browser.newContext({
     ...PHONE,
@@ -23,7 +23,7 @@ export const openPhone = async (browser, gym, { email, ...options } = {}) => {
     ...options,
   });
   context.setDefaultTimeout(20_000);
-  await context.clock.install({ time: gym.clock() });
+  if (!onRealClock) await context.clock.install({ time: gym.clock() });
   const page = await context.newPage();
 
   const faults = [];
@@ -71,7 +71,9 @@ export const openPhone = async (browser, gym, { email, ...options } = {}) => {
       ),
     regainSignal: async () => {
       await context.unrouteAll({ behavior: 'wait' });
-      await page.evaluate(() => dispatchEvent(new Event('online')));
+      await context.setOffline(true);
+      await page.waitForFunction(() => !navigator.onLine);
+      await context.setOffline(false);
     },
     waitForCache: (words) =>
       page.waitForFunction(

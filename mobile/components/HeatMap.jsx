@@ -31,11 +31,10 @@ const weeksEndingOn = (today) => {
   );
 };
 
-const startsMonth = ([monday]) => monday && monthName(monday) !== monthName(addDays(monday, -7));
-
-const Cell = memo(function Cell({ date, count, isSelected, onSelect }) {
+const Cell = ({ date, count, isSelected, onSelect }) => {
   const styles = useStyles();
   const { heat, well } = useTheme();
+  if (!date) return <View style={styles.cell} />;
   return (
     <Touchable
       aria-label={`${weekdayDate(date)}: ${count} of ${HABITS.length} habits`}
@@ -47,37 +46,53 @@ const Cell = memo(function Cell({ date, count, isSelected, onSelect }) {
       onPress={() => onSelect(date)}
     />
   );
+};
+
+const MonthLabel = ({ monday }) => {
+  const styles = useStyles();
+  const startsMonth = monday && monthName(monday) !== monthName(addDays(monday, -7));
+  return (
+    <View aria-hidden style={styles.monthSlot}>
+      {startsMonth && (
+        <AppText kind="small" tone="secondary" inFixedShape style={styles.month}>
+          {monthName(monday)}
+        </AppText>
+      )}
+    </View>
+  );
+};
+
+// `counts` has a digit for each day. As text, it lets an unchanged week skip its redraw.
+const Week = memo(function Week({ dates, counts, selected, onSelect }) {
+  return (
+    <View style={useStyles().week}>
+      <MonthLabel monday={dates[0]} />
+      {dates.map((date, weekday) => (
+        <Cell
+          key={weekday}
+          date={date}
+          count={counts[weekday]}
+          isSelected={date === selected}
+          onSelect={onSelect}
+        />
+      ))}
+    </View>
+  );
 });
 
 /** A column a week. `counts` maps a date to how many habits were done on it. */
 const HeatMap = ({ today, counts, selected, onSelect }) => {
-  const styles = useStyles();
   const weeks = useMemo(() => weeksEndingOn(today), [today]);
   return (
-    <Row gap={GAP} style={styles.map}>
-      {weeks.map((week, index) => (
-        <View key={index} style={styles.week}>
-          <View aria-hidden style={styles.monthSlot}>
-            {startsMonth(week) && (
-              <AppText kind="small" tone="secondary" inFixedShape style={styles.month}>
-                {monthName(week[0])}
-              </AppText>
-            )}
-          </View>
-          {week.map((date, weekday) =>
-            date ? (
-              <Cell
-                key={date}
-                date={date}
-                count={counts.get(date) ?? 0}
-                isSelected={date === selected}
-                onSelect={onSelect}
-              />
-            ) : (
-              <View key={weekday} style={styles.cell} />
-            ),
-          )}
-        </View>
+    <Row gap={GAP} style={useStyles().map}>
+      {weeks.map((dates, index) => (
+        <Week
+          key={index}
+          dates={dates}
+          counts={dates.map((date) => counts.get(date) ?? 0).join('')}
+          selected={dates.includes(selected) ? selected : undefined}
+          onSelect={onSelect}
+        />
       ))}
     </Row>
   );

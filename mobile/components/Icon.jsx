@@ -1,7 +1,6 @@
 import { MaterialDesignIcons } from '@react-native-vector-icons/material-design-icons';
 import { useTheme } from '../context/ThemeContext';
 
-// The box is sized outright, so nothing shifts when the icon font arrives.
 const Icon = ({ name, size = 20, tone = 'accent' }) => (
   <MaterialDesignIcons
     aria-hidden

@@ -31,7 +31,7 @@ const NumberField = ({
     <IconButton
       icon={icon}
       label={`${verb} ${(props.name ?? props.label).toLowerCase()}`}
-      size={large ? 60 : 52}
+      size={large ? 56 : 52}
       onPress={() => stepBy(change)}
     />
   );
@@ -60,7 +60,7 @@ const styles = StyleSheet.create({
     textAlign: 'center',
     paddingHorizontal: 0,
   },
-  large: { fontSize: scalable(36), minHeight: 68 },
+  large: { fontSize: scalable(32), minHeight: 68 },
 });
 
 export default NumberField;

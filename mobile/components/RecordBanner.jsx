@@ -48,7 +48,7 @@ const RecordBanner = ({ banner, others = [], loadUnit, onDismiss }) => {
         aria-label={facts(spokenRecord(banner, loadUnit), also)}
         style={styles.news}
       >
-        <Row gap={space.m} wraps aria-hidden>
+        <Row gap={space.m} wraps>
           <IconDisc name="trophy" />
           <Fill style={styles.words}>
             <AppText kind="eyebrow" tone="accent">
@@ -56,12 +56,13 @@ const RecordBanner = ({ banner, others = [], loadUnit, onDismiss }) => {
             </AppText>
             <AppText kind="button">{movement.name}</AppText>
           </Fill>
-          <AppText kind="hero" tone="accent">
+          {/* Hidden from screen readers, which would read out every step of the count. */}
+          <AppText kind="hero" tone="accent" aria-hidden>
             {figure}
             <AppText kind="strong" tone="accent">{` ${unitWord(movement, banner.value)}`}</AppText>
           </AppText>
         </Row>
-        <AppText kind="note" aria-hidden>
+        <AppText kind="note">
           {[marginText(banner, loadUnit), also].filter(Boolean).join('\n')}
         </AppText>
       </View>

@@ -1,5 +1,8 @@
 import { DarkTheme, DefaultTheme } from '@react-navigation/native';
-import { configureFonts, MD3DarkTheme, MD3LightTheme } from 'react-native-paper';
+import { configureFonts } from 'react-native-paper';
+// By sub-path: Paper's Babel plugin does not know these two, and would ship the whole library.
+import { MD3DarkTheme } from 'react-native-paper/lib/module/styles/themes/v3/DarkTheme';
+import { MD3LightTheme } from 'react-native-paper/lib/module/styles/themes/v3/LightTheme';
 import { face } from './theme';
 
 // Each Inter weight is a family of its own; naming a weight as well would fake a bolder one.

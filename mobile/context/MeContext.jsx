@@ -22,10 +22,10 @@ export const useMeQuery = (options) => {
   });
 };
 
-/** Refreshes whatever is on screen, joining a refresh that is already under way. */
+/** Asks again for whatever is on screen. */
 export const useRefresh = () => {
   const cache = useQueryClient();
-  return useCallback(() => cache.invalidateQueries({}, { cancelRefetch: false }), [cache]);
+  return useCallback(() => cache.invalidateQueries(), [cache]);
 };
 
 // These two change at every tap, and have hooks of their own.

@@ -2,6 +2,8 @@ import { nextStamp, withItem, withoutItem } from '@fitness-benchmark-tracker/rul
 import { OUTBOX_PART } from '../constants/storageKeys';
 import { isUnconfirmed } from './api';
 
+// Lets the screen paint first, and lets a run of quick taps go as one request.
+const SEND_AFTER_MS = 150;
 const FIRST_WAIT_MS = 2000;
 const LONGEST_WAIT_MS = 60_000;
 
@@ -23,7 +25,7 @@ export const createOutbox = ({ storage, send }) => {
   let isRunning = false;
   let isSending = false;
   let failures = 0;
-  let retryTimer;
+  let timer;
 
   // One at a time, and each from storage, which a second browser tab may have added to.
   const change = (apply) => {
@@ -59,21 +61,25 @@ export const createOutbox = ({ storage, send }) => {
   const flush = async () => {
     if (isSending || !state) return;
     isSending = true;
-    clearTimeout(retryTimer);
+    clearTimeout(timer);
     try {
       while (isRunning && state.items.length > 0) await sendFirst();
       failures = 0;
     } catch {
-      const waitMs = Math.min(LONGEST_WAIT_MS, FIRST_WAIT_MS * 2 ** failures++);
-      if (isRunning) retryTimer = setTimeout(flush, waitMs);
+      flushAfter(Math.min(LONGEST_WAIT_MS, FIRST_WAIT_MS * 2 ** failures++));
     } finally {
       isSending = false;
     }
   };
 
+  const flushAfter = (waitMs) => {
+    clearTimeout(timer);
+    if (isRunning) timer = setTimeout(flush, waitMs);
+  };
+
   const changeAndFlush = async (apply) => {
     await change(apply);
-    flush();
+    flushAfter(SEND_AFTER_MS);
   };
 
   return {
@@ -90,7 +96,7 @@ export const createOutbox = ({ storage, send }) => {
     },
     stop: () => {
       isRunning = false;
-      clearTimeout(retryTimer);
+      clearTimeout(timer);
     },
 
     /**

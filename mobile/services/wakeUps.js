@@ -1,4 +1,4 @@
-import { addNetworkStateListener } from 'expo-network';
+import { addNetworkStateListener, getNetworkStateAsync } from 'expo-network';
 import { AppState } from 'react-native';
 
 export const onForeground = (listener) => {
@@ -11,9 +11,14 @@ export const onForeground = (listener) => {
 /** Calls back at the moments when the phone may have missed something: foreground, reconnection. */
 export const onWakeUp = (listener) => {
   const stopForeground = onForeground(listener);
-  const network = addNetworkStateListener(({ isConnected }) => {
-    if (isConnected) listener();
-  });
+  // A phone also reports a connection that it already had, starting as soon as anyone listens.
+  let wasConnected = true;
+  const follow = ({ isConnected }) => {
+    if (isConnected && !wasConnected) listener();
+    wasConnected = isConnected;
+  };
+  getNetworkStateAsync().then(follow, () => {});
+  const network = addNetworkStateListener(follow);
   return () => {
     stopForeground();
     network.remove();

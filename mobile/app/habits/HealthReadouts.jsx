@@ -7,10 +7,10 @@ import StatTiles from '../../components/StatTiles';
 import { useHealth } from '../../context/HealthContext';
 import { durationText, NO_VALUE } from '../../utils/format';
 
-const HealthReadouts = ({ day }) => {
+const HealthReadouts = ({ date, steps, sleepMinutes, source }) => {
   const navigation = useNavigation();
   const { status, openSettings } = useHealth();
-  const origin = day.source === 'manual' ? 'Typed in' : 'From your health store';
+  const origin = source === 'manual' ? 'Typed in' : 'From your health store';
   const absence = status === 'connected' ? 'No data' : 'Not connected';
 
   const tile = (icon, label, figure, format) => ({
@@ -25,15 +25,15 @@ const HealthReadouts = ({ day }) => {
     status !== 'off' && openSettings
       ? () => openSettings().catch(() => {})
       : () => navigation.navigate('Profile');
-  const needsSettings = status !== 'connected' || (day.steps === null && day.sleepMinutes === null);
+  const needsSettings = status !== 'connected' || (steps === null && sleepMinutes === null);
 
   return (
     <Card label="Steps and sleep">
       <StatTiles
         raised
         tiles={[
-          tile('shoe-print', 'Steps', day.steps, grouped),
-          tile('bed', 'Sleep', day.sleepMinutes, durationText),
+          tile('shoe-print', 'Steps', steps, grouped),
+          tile('bed', 'Sleep', sleepMinutes, durationText),
         ]}
       />
       <Row spread wraps>
@@ -42,7 +42,7 @@ const HealthReadouts = ({ day }) => {
           compact
           icon="pencil-outline"
           label="Enter by hand"
-          onPress={() => navigation.navigate('StepsAndSleep', { date: day.date })}
+          onPress={() => navigation.navigate('StepsAndSleep', { date })}
         />
         {needsSettings && (
           <Button

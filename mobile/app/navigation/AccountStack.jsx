@@ -8,7 +8,7 @@ import Navigation, { NO_HEADER } from './Navigation';
 const Stack = createNativeStackNavigator();
 
 const AccountStack = () => (
-  <Navigation>
+  <Navigation home="Welcome">
     <Stack.Navigator screenOptions={NO_HEADER}>
       <Stack.Screen name="Welcome" component={Welcome} />
       <Stack.Screen name="SignUp" component={SignUp} />

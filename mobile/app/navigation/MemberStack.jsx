@@ -46,7 +46,7 @@ const MemberStack = () => {
   };
 
   return (
-    <Navigation>
+    <Navigation home="Tabs">
       <Stack.Navigator screenOptions={NO_HEADER}>
         {Object.entries(screens).map(([name, component]) => (
           <Stack.Screen key={name} name={name} component={component} />

@@ -1,31 +1,29 @@
 import { findFocusedRoute, NavigationContainer } from '@react-navigation/native';
 import * as SplashScreen from 'expo-splash-screen';
-import { useMemo } from 'react';
 import { Platform } from 'react-native';
 import { enableScreens } from 'react-native-screens';
 import { navigationThemeFor } from '../../constants/libraryThemes';
 import { useTheme } from '../../context/ThemeContext';
 
 // Off by default on the web, where the keyboard would then reach the tabs that are not showing.
-enableScreens();
+if (Platform.OS === 'web') enableScreens();
 
-// Only so that a browser's Back button works. No address opens a screen: a reload is a launch.
-const browserHistory = {
+// Only so that a browser's Back button works. Any address from before this launch leads home.
+const browserHistory = (home) => ({
   enabled: Platform.OS === 'web',
   prefixes: [],
   getPathFromState: (state) => `/?screen=${findFocusedRoute(state).name}`,
-  getStateFromPath: () => undefined,
-};
+  getStateFromPath: () => ({ routes: [{ name: home }] }),
+});
 
 export const NO_HEADER = { headerShown: false };
 
-const Navigation = ({ children }) => {
+const Navigation = ({ home, children }) => {
   const theme = useTheme();
-  const navigationTheme = useMemo(() => navigationThemeFor(theme), [theme]);
   return (
     <NavigationContainer
-      theme={navigationTheme}
-      linking={browserHistory}
+      theme={navigationThemeFor(theme)}
+      linking={browserHistory(home)}
       documentTitle={{ enabled: false }}
       onReady={SplashScreen.hide}
     >

@@ -51,7 +51,11 @@ const EditScore = ({ navigation, route }) => {
 
   const submit = () => {
     const figures = fields.read();
-    if (figures) change.run(score, figures);
+    if (!figures) return;
+    // Only what was touched is sent, so that another phone's edit to the rest stands.
+    const changes = Object.entries(figures).filter(([name, value]) => value !== score[name]);
+    if (changes.length > 0) change.run(score, Object.fromEntries(changes));
+    else setDone(true);
   };
 
   return (
