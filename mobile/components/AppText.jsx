@@ -1,9 +1,8 @@
 import { StyleSheet, Text } from 'react-native';
-import { scalable, textStyles } from '../constants/theme';
+import { CAPPED_SCALE, scalable, textStyles } from '../constants/theme';
 import { useTheme } from '../context/ThemeContext';
 
-// Text inside a fixed shape (a ring, the tab bar) may grow only this much with the system's size.
-const FIXED_SHAPE_SCALE = 1.2;
+const ALREADY_LARGE = 26;
 
 const sheetWith = (sized) =>
   StyleSheet.create(
@@ -16,21 +15,25 @@ const sheetWith = (sized) =>
   );
 
 const growing = sheetWith(scalable);
-const fixed = sheetWith((size) => size);
+const capped = sheetWith((size) => size);
 
 /** `kind` names a text style, and `tone` a colour of the theme. */
-const AppText = ({ kind = 'body', tone = 'text', centered, inFixedShape, style, ...props }) => (
-  <Text
-    maxFontSizeMultiplier={inFixedShape ? FIXED_SHAPE_SCALE : undefined}
-    style={[
-      (inFixedShape ? fixed : growing)[kind],
-      { color: useTheme()[tone] },
-      centered && styles.centered,
-      style,
-    ]}
-    {...props}
-  />
-);
+const AppText = ({ kind = 'body', tone = 'text', centered, inFixedShape, style, ...props }) => {
+  const theme = useTheme();
+  const isCapped = inFixedShape || textStyles[kind].size >= ALREADY_LARGE;
+  return (
+    <Text
+      maxFontSizeMultiplier={isCapped ? CAPPED_SCALE : undefined}
+      style={[
+        (isCapped ? capped : growing)[kind],
+        { color: theme[tone] },
+        centered && styles.centered,
+        style,
+      ]}
+      {...props}
+    />
+  );
+};
 
 const styles = StyleSheet.create({ centered: { textAlign: 'center' } });
 

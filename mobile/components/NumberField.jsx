@@ -1,6 +1,6 @@
 import { clampTo, rangeOf, readNumber } from '@fitness-benchmark-tracker/rules';
 import { StyleSheet } from 'react-native';
-import { face, scalable } from '../constants/theme';
+import { CAPPED_SCALE, face, scalable } from '../constants/theme';
 import { haptics } from '../services/haptics';
 import IconButton from './IconButton';
 import TextField from './TextField';
@@ -11,7 +11,7 @@ const LONGEST_NUMBER = 12;
 const NumberField = ({
   limit,
   step = 1,
-  startAt = limit.min,
+  startAt,
   large,
   value,
   onChangeText,
@@ -23,7 +23,12 @@ const NumberField = ({
     const typed = readNumber({ ...limit, min: -Infinity, max: Infinity }, value).value;
     haptics.select();
     onStep(
-      String(clampTo(limit, typed === undefined ? startAt : Number((typed + change).toFixed(2)))),
+      String(
+        clampTo(
+          limit,
+          typed === undefined ? (startAt ?? limit.min) : Number((typed + change).toFixed(2)),
+        ),
+      ),
     );
   };
 
@@ -42,6 +47,7 @@ const NumberField = ({
       onChangeText={onChangeText}
       inputMode={limit.whole ? 'numeric' : 'decimal'}
       maxLength={LONGEST_NUMBER}
+      maxFontSizeMultiplier={large ? CAPPED_SCALE : undefined}
       selectTextOnFocus
       hint={rangeOf(limit)}
       before={stepper('minus', 'Decrease', -step)}
@@ -60,7 +66,7 @@ const styles = StyleSheet.create({
     textAlign: 'center',
     paddingHorizontal: 0,
   },
-  large: { fontSize: scalable(32), minHeight: 68 },
+  large: { fontSize: 38, minHeight: 68 },
 });
 
 export default NumberField;

@@ -15,6 +15,10 @@ export const face = {
 /** Phones scale text by themselves. A browser scales only what is given in rem. */
 export const scalable = (size) => (Platform.OS === 'web' ? `${size / 16}rem` : size);
 
+// Text in a fixed shape (a ring, the tab bar) follows the system's size only this far. So does
+// text that is large already, whose words would otherwise break across lines.
+export const CAPPED_SCALE = 1.2;
+
 const capitals = { textTransform: 'uppercase', letterSpacing: 0.8 };
 const figures = { fontVariant: ['tabular-nums'] };
 

@@ -26,9 +26,8 @@ const DELIVERIES = {
   },
 
   session: async (api, cache, { session: { id, date, minutes, type } }) => {
-    const { session } = await api.post('challenge-sessions', { id, date, minutes, type });
-    // A replay of one that another device has since deleted comes back emptied.
-    replaceSession(cache, id, session.minutes > 0 ? session : null);
+    const { session, deleted } = await api.post('challenge-sessions', { id, date, minutes, type });
+    replaceSession(cache, id, deleted ? null : session);
   },
 
   sessionDelete: async (api, cache, { id }) => {

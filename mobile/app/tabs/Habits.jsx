@@ -28,7 +28,7 @@ const Habits = () => {
           onPress={() => show(addDays(date, -1))}
         />
         <Fill>
-          <AppText kind="headline" centered aria-live="polite">
+          <AppText kind="strong" centered aria-live="polite">
             {weekdayDate(date)}
           </AppText>
         </Fill>
