@@ -1,7 +1,8 @@
 import { mkdirSync } from 'node:fs';
 import { dirname } from 'node:path';
 import Database from 'better-sqlite3';
-import { CompiledQuery, SqliteAdapter, SqliteDialect, SqliteDriver } from 'kysely';
+import { SqliteAdapter, SqliteDialect } from 'kysely';
+import { GroupCommitDriver } from './sqliteDriver.js';
 
 const connect = (path) => {
   if (path !== ':memory:') mkdirSync(dirname(path), { recursive: true, mode: 0o700 });
@@ -47,13 +48,6 @@ const withStatementCache = (sqlite) => {
   };
 };
 
-class ImmediateDriver extends SqliteDriver {
-  // A transaction that starts as a reader fails with SQLITE_BUSY if another process writes first.
-  async beginTransaction(connection) {
-    await connection.executeQuery(CompiledQuery.raw('begin immediate'));
-  }
-}
-
 class AtomicMigrationAdapter extends SqliteAdapter {
   // Kysely assumes not, and a crash would then leave half a migration behind.
   get supportsTransactionalDdl() {
@@ -64,7 +58,7 @@ class AtomicMigrationAdapter extends SqliteAdapter {
 export const createDialect = (path) => {
   const config = { database: withStatementCache(connect(path)) };
   return Object.assign(new SqliteDialect(config), {
-    createDriver: () => new ImmediateDriver(config),
+    createDriver: () => new GroupCommitDriver(config),
     createAdapter: () => new AtomicMigrationAdapter(),
   });
 };
