@@ -16,6 +16,8 @@ scene('check 1: a sign-up with a valid code lands on the Facility screen', async
   await phone.tap('Text me a code');
   await phone.sees('Enter your email address');
   await phone.sees('at least 8 characters.');
+  await signUp(phone, MEMBER, '555-0100');
+  await phone.sees('with its area code');
   await signUp(phone, MEMBER, '(512) 555-0100');
   await phone.sees('Email in use');
   await signUp(phone, 'fresh@example.com', '737 555 0190');

@@ -11,11 +11,17 @@ const scoresThisCycle = async (gym) => {
 };
 
 // The stand-in's dropReply loses one reply, which the automatic retry heals. This loses them all.
-const loseReplies = (phone) =>
-  phone.context.route('**/scores', async (route) => {
+const saveWithNoReply = async (open, reps) => {
+  const phone = await open(MEMBER);
+  await openForm(phone, 'Deadlift');
+  await phone.context.route('**/scores', async (route) => {
     await route.fetch();
     await route.abort();
   });
+  await saveScore(phone, reps);
+  await phone.sees('Score not saved');
+  return phone;
+};
 
 scene(
   'one lost reply heals by itself: one score, one banner, no question',
@@ -32,11 +38,7 @@ scene(
 scene(
   'Try again after a lost reply gives the first answer, though the week has closed',
   async ({ gym, open }) => {
-    const phone = await open(MEMBER);
-    await openForm(phone, 'Deadlift');
-    await loseReplies(phone);
-    await saveScore(phone, 39);
-    await phone.sees('Score not saved');
+    const phone = await saveWithNoReply(open, 39);
 
     await gym.set({ now: AFTER_THE_WEEK });
     await phone.regainSignal();
@@ -49,11 +51,7 @@ scene(
 scene(
   'other digits after a lost reply are not mistaken for the first save',
   async ({ gym, open }) => {
-    const phone = await open(MEMBER);
-    await openForm(phone, 'Deadlift');
-    await loseReplies(phone);
-    await saveScore(phone, 39);
-    await phone.sees('Score not saved');
+    const phone = await saveWithNoReply(open, 39);
     await phone.regainSignal();
     await phone.type('Reps', '41');
     await phone.tap('Try again');

@@ -31,8 +31,7 @@ const cycleAt = (quartersSinceYearZero) => {
   };
 };
 
-/** Counts quarters, so that the difference of two is the time between them. */
-export const cycleNumber = (cycleId) => yearOf(cycleId) * 4 + quarterOf(cycleId) - 1;
+const cycleNumber = (cycleId) => yearOf(cycleId) * 4 + quarterOf(cycleId) - 1;
 
 export const cycleById = (id) => (ID_PATTERN.test(id) ? cycleAt(cycleNumber(id)) : null);
 

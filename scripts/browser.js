@@ -9,7 +9,7 @@ const PROGRAM_NAMES = ['chromium', 'chromium-browser', 'google-chrome', 'google-
 const require = createRequire(import.meta.url);
 
 /** The browser named in CHROMIUM_PATH, else one on PATH, else Playwright's own, else null. */
-export const findBrowser = () => {
+const findBrowser = () => {
   if (process.env.CHROMIUM_PATH) return process.env.CHROMIUM_PATH;
   const onPath = PROGRAM_NAMES.flatMap((name) =>
     process.env.PATH.split(delimiter).map((folder) => join(folder, name)),

@@ -5,7 +5,6 @@ import { themedStyles } from '../context/ThemeContext';
 import { facts } from '../utils/format';
 import { useRisingNumber } from '../utils/useRisingNumber';
 import AppText from './AppText';
-import Fill from './Fill';
 import IconButton from './IconButton';
 import IconDisc from './IconDisc';
 import Row from './Row';
@@ -50,12 +49,12 @@ const RecordBanner = ({ banner, others = [], loadUnit, onDismiss }) => {
       >
         <Row gap={space.m} wraps>
           <IconDisc name="trophy" />
-          <Fill style={styles.words}>
+          <View style={styles.words}>
             <AppText kind="eyebrow" tone="accent">
               New PR
             </AppText>
             <AppText kind="button">{movement.name}</AppText>
-          </Fill>
+          </View>
           {/* Hidden from screen readers, which would read out every step of the count. */}
           <AppText kind="hero" tone="accent" aria-hidden>
             {figure}
@@ -81,7 +80,7 @@ const useStyles = themedStyles((theme) => ({
     backgroundColor: theme.bannerTint,
   },
   news: { flex: 1, gap: space.s, paddingTop: 3 },
-  words: { flexBasis: 'auto', flexGrow: 1, flexShrink: 1 },
+  words: { flexGrow: 1, flexShrink: 1, gap: 2 },
 }));
 
 export default RecordBanner;

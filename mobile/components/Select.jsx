@@ -1,6 +1,6 @@
 import { searchFor } from '@fitness-benchmark-tracker/rules';
 import { createContext, use, useMemo, useRef, useState } from 'react';
-import { View } from 'react-native';
+import { Platform, View } from 'react-native';
 import { Dropdown } from 'react-native-element-dropdown';
 import { corner, space, TOUCH_SIZE } from '../constants/theme';
 import { themedStyles, useTheme } from '../context/ThemeContext';
@@ -12,6 +12,9 @@ import Icon from './Icon';
 import PickerButton from './PickerButton';
 import TextField from './TextField';
 import Touchable from './Touchable';
+
+// React Native has no listbox role.
+const LIST_ROLE = Platform.OS === 'web' ? 'listbox' : 'list';
 
 const ChoiceContext = createContext(null);
 
@@ -102,7 +105,7 @@ const Select = ({ label, options, value, placeholder, searchLabel, problem, onCh
             renderInputSearch={searchBox}
             renderRightIcon={() => null}
             flatListProps={{
-              role: matching.length > 0 ? 'listbox' : 'group',
+              role: matching.length > 0 ? LIST_ROLE : 'group',
               accessibilityLabel: label,
               CellRendererComponent: Option,
               initialNumToRender: 20,

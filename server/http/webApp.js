@@ -1,5 +1,4 @@
 import { fileURLToPath } from 'node:url';
-import compress from '@fastify/compress';
 import helmet from '@fastify/helmet';
 import staticFiles from '@fastify/static';
 
@@ -18,10 +17,10 @@ const directives = {
 const isHashed = (path) => /[\\/](_expo|assets)[\\/]/.test(path.slice(WEB_BUILD_FOLDER.length));
 
 export const webApp = async (app) => {
-  await app.register(compress, { encodings: ['gzip'], globalDecompression: false });
   await app.register(helmet, { contentSecurityPolicy: { useDefaults: false, directives } });
   await app.register(staticFiles, {
     root: WEB_BUILD_FOLDER,
+    preCompressed: true,
     cacheControl: false,
     setHeaders: (response, path) =>
       response.setHeader(

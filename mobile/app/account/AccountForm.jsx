@@ -9,7 +9,7 @@ import CodeEntry from './CodeEntry';
 
 /**
  * A form that posts `body` to `path`, then asks for the texted code. `extra` goes with the code.
- * `children` is a function of `submit`, so that a field's return key can send the form.
+ * `children(submit, problems)` draws the fields; `problems` holds the server's, by field name.
  */
 const AccountForm = ({ title, summary, path, fields, body, extra, nextSteps, children }) => {
   const { api } = useSession();
@@ -17,6 +17,7 @@ const AccountForm = ({ title, summary, path, fields, body, extra, nextSteps, chi
   const requestCode = async () => setChallengeId((await api.post(path, body)).challengeId);
   const send = useAction(requestCode);
   const submit = () => allValid(...fields) && send.run();
+  const faultyField = send.error?.details?.field;
 
   if (challengeId) {
     return (
@@ -36,8 +37,8 @@ const AccountForm = ({ title, summary, path, fields, body, extra, nextSteps, chi
       busy={send.busy}
       footer={<Button label="Text me a code" onPress={submit} />}
     >
-      <AccountFailure error={send.error} nextSteps={nextSteps} />
-      {children(submit)}
+      <AccountFailure error={faultyField ? null : send.error} nextSteps={nextSteps} />
+      {children(submit, { [faultyField]: send.error?.message })}
     </DetailScreen>
   );
 };

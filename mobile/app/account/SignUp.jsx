@@ -25,7 +25,7 @@ const SignUp = ({ navigation, route }) => {
       body={{ email: email.text, password: password.text, phone: phone.text }}
       nextSteps={{ email_in_use: [signIn], phone_in_use: [signIn] }}
     >
-      {(submit) => (
+      {(submit, problems) => (
         <>
           <EmailField autoFocus {...email.input} />
           <PasswordField isNew {...password.input} />
@@ -37,6 +37,7 @@ const SignUp = ({ navigation, route }) => {
             maxLength={40}
             onSubmitEditing={submit}
             {...phone.input}
+            problem={phone.input.problem ?? problems.phone}
           />
         </>
       )}

@@ -6,6 +6,7 @@ import {
 } from '@fitness-benchmark-tracker/rules';
 import { randomUUID } from 'expo-crypto';
 import { useState } from 'react';
+import { AccessibilityInfo } from 'react-native';
 import Button from '../../components/Button';
 import Card from '../../components/Card';
 import DayPicker from '../../components/DayPicker';
@@ -41,6 +42,7 @@ const SessionForm = () => {
     };
     await outbox.add(() => ({ kind: 'session', id, session }));
     haptics.commit();
+    AccessibilityInfo.announceForAccessibility('Session logged');
   });
 
   const pick = (date) => {

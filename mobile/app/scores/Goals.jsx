@@ -9,6 +9,7 @@ import {
   scoreLimit,
 } from '@fitness-benchmark-tracker/rules';
 import { useQueryClient } from '@tanstack/react-query';
+import { useEffect, useState } from 'react';
 import AppText from '../../components/AppText';
 import BusyOverlay from '../../components/BusyOverlay';
 import Button from '../../components/Button';
@@ -35,7 +36,7 @@ const progressText = (movement, goal, record) => {
   return gap === 0 ? 'Goal reached' : `${amount(movement, gap)} to go`;
 };
 
-const GoalCard = ({ movement }) => {
+const GoalCard = ({ movement, setUnsaved }) => {
   const { api } = useSession();
   const cache = useQueryClient();
   const me = useMe();
@@ -44,6 +45,10 @@ const GoalCard = ({ movement }) => {
   const record = personalRecord(me.scores, movement.id);
   const field = useField(String(goal ?? ''), (text) => readNumber(scoreLimit(movement), text));
   const isUnsaved = field.isChanged && field.value !== goal;
+
+  useEffect(() => {
+    setUnsaved((unsaved) => ({ ...unsaved, [movement.id]: isUnsaved }));
+  }, [setUnsaved, movement.id, isUnsaved]);
 
   const save = useAction(async () => {
     if (!field.check()) return;
@@ -83,13 +88,14 @@ const GoalCard = ({ movement }) => {
         <Button label="Save goal" aria-label={`Save goal: ${movement.name}`} onPress={save.run} />
       )}
       {save.busy && <BusyOverlay />}
-      <LeaveGuard when={isUnsaved} />
     </Card>
   );
 };
 
 const Goals = () => {
   const { cycle } = useMe();
+  // Gathered here, so that leaving asks once however many cards were typed in.
+  const [unsaved, setUnsaved] = useState({});
   return (
     <DetailScreen
       eyebrow={cycleName(cycle.id)}
@@ -97,8 +103,9 @@ const Goals = () => {
       summary={`Counted from your PR. Change them until ${fullDate(cycle.endDate)}.`}
     >
       {MOVEMENTS.map((movement) => (
-        <GoalCard key={`${cycle.id} ${movement.id}`} movement={movement} />
+        <GoalCard key={`${cycle.id} ${movement.id}`} movement={movement} setUnsaved={setUnsaved} />
       ))}
+      <LeaveGuard when={Object.values(unsaved).includes(true)} />
     </DetailScreen>
   );
 };
