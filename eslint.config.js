@@ -19,7 +19,12 @@ export default [
       'import/no-unresolved': ['error', { ignore: ['^#rules$'] }],
     },
   },
-  { ignores: ['mobile/**', 'rules/**'], languageOptions: { globals: globals.node } },
+  {
+    ignores: ['mobile/**', 'rules/**'],
+    languageOptions: { globals: globals.node },
+    // This one is about what Expo's bundler can inline, and none of these files is bundled.
+    rules: { 'expo/no-env-var-destructuring': 'off' },
+  },
   { files: ['e2e/**', 'bench/app/**'], languageOptions: { globals: globals.browser } },
   { files: ['mobile/*.js', 'mobile/testing/**'], languageOptions: { globals: globals.node } },
   {

@@ -126,7 +126,8 @@ test('a real server never gets the fake health source', async () => {
   await launchAs('member@example.com');
   await tap('Profile', 'tab');
   expect(await screen.findByText(/this device has no health store/)).toBeOnTheScreen();
-  expect(screen.getByLabelText('Health connection').props.disabled).toBe(true);
+  await act(async () => fireEvent.press(screen.getByText('Health connection')));
+  expect(screen.queryByText('Allow steps and sleep?')).toBeNull();
 });
 
 test('the other member screens and the staff screens draw', async () => {
