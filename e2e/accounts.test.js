@@ -145,3 +145,16 @@ scene('the browser’s Back button leaves a signed-in member on the Dashboard', 
   await phone.page.goBack();
   await phone.isOn('Dashboard');
 });
+
+scene('a deletion whose reply was lost still empties the phone', async ({ open }) => {
+  const phone = await open(MEMBER);
+  await phone.tab('Profile');
+  await phone.loseReplies('**/me');
+  await phone.tap('Delete account');
+  await phone.tap('Delete');
+  await phone.sees('Account not deleted');
+  await phone.regainSignal();
+  await phone.sees('Beat your last quarter');
+  await phone.seesNo('You were signed out');
+  assert.deepEqual(await phone.stored(), {});
+});

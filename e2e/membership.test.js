@@ -133,3 +133,47 @@ scene(
     await phone.sees(/^Deadlift, 100% of target/, 'img');
   },
 );
+
+scene(
+  'the target editor keeps another coach’s change, and a saved load converts',
+  async ({ gym, open }) => {
+    const other = await gym.as(COACH);
+    const coach = await open(COACH);
+    await openStaffTool(coach, 'Targets and guides');
+    await coach.tap(/^Deadlift, Pro Athlete/);
+    await coach.tap('lb', 'radio');
+    await coach.type('Load', '135');
+    await other('PUT', '/staff/guides/deadlift/pro', { body: 'Brace first.' });
+    await coach.tap('Save');
+    await coach.sees('Saved for your facility.');
+    assert.equal(await coach.field('Guide').inputValue(), 'Brace first.');
+    await coach.tap('kg', 'radio');
+    assert.equal(await coach.field('Load').inputValue(), '61.2');
+    await coach.tap('Back');
+    await coach.sees('Deadlift, Pro Athlete, 40 reps at 61.2 kg', 'button');
+  },
+);
+
+scene(
+  'a change of facility waits for the new gym, and keeps history and division',
+  async ({ gym, open }) => {
+    const phone = await open(MEMBER);
+    await phone.tab('Profile');
+    await phone.tap(/^Austin Central/);
+    await phone.tap('Request verification');
+    await phone.tap(/^Austin Central Verified/);
+    await phone.tap(/^Facility: /);
+    await phone.type('Search by name or city', 'portland');
+    await phone.tap(/^Portland Central/, 'option');
+    await phone.tap('Request verification');
+    await phone.sees('Pending', 'heading');
+
+    const coach = await gym.as('other-coach@example.com');
+    const [{ id }] = (await coach('GET', '/staff/members?status=pending')).members;
+    await coach('PATCH', `/staff/members/${id}`, { membershipStatus: 'verified' });
+    await phone.foreground();
+    await phone.sees(/^Pro Athlete Locked/, 'button');
+    await phone.tab('Dashboard');
+    await phone.sees(/^Deadlift, 90% of target/, 'img');
+  },
+);

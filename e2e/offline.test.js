@@ -145,3 +145,18 @@ scene('the queue outlives an expired token', async ({ gym, open }) => {
   await enterCode(phone);
   await phone.sees('1 of 5 done');
 });
+
+scene('offline, the days and the cycle still move on', async ({ open }) => {
+  const phone = await openOffline(open);
+  await phone.context.clock.setSystemTime('2027-01-16T18:00:00Z');
+  await phone.relaunch();
+  await phone.sees('Q1 2027 · 69 days left');
+  await phone.sees('Next benchmark week opens Jun 17');
+
+  await phone.context.clock.setSystemTime('2027-03-27T18:00:00Z');
+  await phone.relaunch();
+  await phone.tap('Decide later');
+  await phone.tap(/^Challenge/);
+  await phone.tap('Log session');
+  await phone.sees('Q2 2027 · 1 session');
+});

@@ -147,3 +147,22 @@ scene(
     await phone.isOn('Dashboard');
   },
 );
+
+scene(
+  'typed digits take the unit tapped after them, and a banner follows a corrected load',
+  async ({ open }) => {
+    const phone = await open(MEMBER);
+    await openForm(phone, 'Deadlift');
+    await phone.type('Load', '');
+    await phone.type('Load', '45');
+    await phone.tap('lb', 'radio');
+    await saveScore(phone, 41);
+    await phone.sees(/at 45 lb, was 99.2 lb/, 'alert');
+    await phone.tap('Done');
+    await openMovement(phone, 'Deadlift');
+    await phone.tap('Edit Q1 2027 score');
+    await phone.type('Load', '145');
+    await phone.tap('Save changes');
+    await phone.sees(/at 145 lb, was 99.2 lb/, 'alert');
+  },
+);

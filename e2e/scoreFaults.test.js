@@ -14,10 +14,7 @@ const scoresThisCycle = async (gym) => {
 const saveWithNoReply = async (open, reps) => {
   const phone = await open(MEMBER);
   await openForm(phone, 'Deadlift');
-  await phone.context.route('**/scores', async (route) => {
-    await route.fetch();
-    await route.abort();
-  });
+  await phone.loseReplies('**/scores');
   await saveScore(phone, reps);
   await phone.sees('Score not saved');
   return phone;
@@ -168,3 +165,19 @@ scene(
     assert.deepEqual(phone.calls, ['GET /me']);
   },
 );
+
+scene('an edit whose reply was lost can be taken back', async ({ gym, open }) => {
+  const phone = await open(MEMBER);
+  await openMovement(phone, 'Deadlift');
+  await phone.tap('Edit Q4 2026 score');
+  await phone.loseReplies('**/scores/*');
+  await phone.type('Reps', '83');
+  await phone.tap('Save changes');
+  await phone.sees('Score not saved');
+  await phone.regainSignal();
+  await phone.type('Reps', '36');
+  await phone.tap('Try again');
+  await phone.sees(/^PR, 38 reps/, 'group');
+  const { scores } = await (await gym.as(MEMBER))('GET', '/scores');
+  assert.ok(scores.every(({ value }) => value !== 83));
+});

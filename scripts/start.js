@@ -5,6 +5,5 @@ import { ensureWebBuild } from './webBuild.js';
 ensureInstalled();
 ensureWebBuild();
 
-// The demo runs in this process, so that a signal sent to npm reaches it.
 process.argv.splice(2, 0, 'demo', '--file', join(ROOT, '.data', 'demo.sqlite'));
 await import('../server/cli/main.js');

@@ -69,6 +69,12 @@ export const openPhone = async (browser, gym, { email, onRealClock, ...options }
       context.route('**/*', (route) =>
         route.request().resourceType() === 'fetch' ? route.abort() : route.continue(),
       ),
+    /** Requests to those paths are carried out, but their answers never arrive. */
+    loseReplies: (paths) =>
+      context.route(paths, async (route) => {
+        await route.fetch();
+        await route.abort();
+      }),
     regainSignal: async () => {
       await context.unrouteAll({ behavior: 'wait' });
       await context.setOffline(true);

@@ -85,6 +85,11 @@ const betweenBenchmarks = async ({ gym, open, stop }) => {
   await phone.tap('Workout', 'checkbox');
   await phone.tap('Hydration', 'checkbox');
   await stop(phone, 'habits', '2 of 5 done');
+  await phone.tap('Add 250 ml');
+  await phone.sees(/^2,250 ml$/);
+  await phone.tap('Hydration', 'checkbox');
+  await stop(phone, 'untick-dialog', 'Untick hydration?');
+  await phone.tap('Cancel');
   await phone.tap('Enter by hand');
   await stop(phone, 'steps-and-sleep', 'Sleep hours');
   await phone.tap('Back');

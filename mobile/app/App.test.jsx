@@ -24,14 +24,18 @@ const tap = async (name, role = 'button') => {
 const type = async (label, typed) =>
   fireEvent.changeText((await screen.findAllByLabelText(label)).at(-1), typed);
 
-const launchAs = async (email) => {
-  render(<App />);
-  await tap('Sign in');
+const enterAccount = async (email) => {
   await type('Email', email);
   await type('Password', 'benchmark-demo');
   await tap('Text me a code');
   await type('Code', '123456');
   await tap('Verify');
+};
+
+const launchAs = async (email) => {
+  render(<App />);
+  await tap('Sign in');
+  await enterAccount(email);
 };
 
 const relaunch = () => {
@@ -149,4 +153,18 @@ test('the other member screens and the staff screens draw', async () => {
   await visit(/^Late entry/, 'member@example.com');
   await tap(/^Targets and guides/);
   await visit(/^Deadlift, Pro Athlete/, 'Save');
+});
+
+test('with a screen reader on, a new member can pick a facility and ask to join', async () => {
+  AccessibilityInfo.isScreenReaderEnabled.mockResolvedValue(true);
+  render(<App />);
+  await tap('Sign up');
+  await type('Mobile number', '512 555 0100');
+  await enterAccount('fresh@example.com');
+  await tap(/^Facility: /);
+  await type('Search by name or city', 'austin central');
+  await tap(/Austin Central/, 'option');
+  await type('Membership number', 'B-7');
+  await tap('Request verification');
+  expect(await screen.findByText(/will check number B-7/)).toBeOnTheScreen();
 });

@@ -1,6 +1,6 @@
 import { searchFor } from '@fitness-benchmark-tracker/rules';
 import { createContext, use, useMemo, useRef, useState } from 'react';
-import { Platform, View } from 'react-native';
+import { AccessibilityInfo, Platform, View } from 'react-native';
 import { Dropdown } from 'react-native-element-dropdown';
 import { corner, space, TOUCH_SIZE } from '../constants/theme';
 import { themedStyles, useTheme } from '../context/ThemeContext';
@@ -50,6 +50,7 @@ const Select = ({ label, options, value, placeholder, searchLabel, problem, onCh
   const theme = useTheme();
   const dropdown = useRef(null);
   const [isOpen, setOpen] = useState(false);
+  const [isInline, setInline] = useState(false);
   const [query, setQuery] = useState('');
 
   const matching = useMemo(() => {
@@ -57,12 +58,16 @@ const Select = ({ label, options, value, placeholder, searchLabel, problem, onCh
     return options.filter((option) => matches(option.label, option.detail));
   }, [options, query]);
 
-  const open = () => {
+  // VoiceOver takes the library's whole modal for one element, so there the list opens in place.
+  const open = async () => {
     setQuery('');
-    dropdown.current.open();
+    if (Platform.OS !== 'web' && (await AccessibilityInfo.isScreenReaderEnabled()))
+      setInline(!isInline);
+    else dropdown.current.open();
   };
 
   const choose = (chosen) => {
+    setInline(false);
     dropdown.current.close();
     onChange(chosen);
   };
@@ -86,10 +91,12 @@ const Select = ({ label, options, value, placeholder, searchLabel, problem, onCh
           label={label}
           text={options.find((option) => option.value === value)?.label}
           placeholder={placeholder}
-          isOpen={isOpen}
+          isOpen={isOpen || isInline}
           onPress={open}
         />
         <ChoiceContext value={{ value, choose, label }}>
+          {isInline && searchLabel && searchBox()}
+          {isInline && matching.map((item) => <Option key={item.value} item={item} />)}
           <Dropdown
             ref={dropdown}
             data={matching}

@@ -67,7 +67,7 @@ const useStyles = themedStyles((theme) => ({
   },
   tab: {
     flexGrow: 1,
-    minWidth: '18%',
+    minWidth: 52,
     alignItems: 'center',
     justifyContent: 'center',
     gap: 2,

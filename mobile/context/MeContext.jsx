@@ -3,8 +3,9 @@ import { useQuery, useQueryClient } from '@tanstack/react-query';
 import { createContext, use, useCallback, useEffect } from 'react';
 import { ME } from '../constants/queryKeys';
 import { onWakeUp } from '../services/wakeUps';
+import { broughtForward } from '../utils/broughtForward';
 import { useSession } from './SessionContext';
-import { useToday } from './TodayContext';
+import { phoneDate, useToday } from './TodayContext';
 
 const AWAITING_APPROVAL_MS = 5000;
 const REFRESH_MS = 5 * MINUTE_MS;
@@ -16,7 +17,7 @@ export const useMeQuery = (options) => {
   const { api } = useSession();
   return useQuery({
     queryKey: ME,
-    queryFn: () => api.get('me'),
+    queryFn: async () => ({ ...(await api.get('me')), fetchedOn: phoneDate() }),
     refetchOnMount: false,
     ...options,
   });
@@ -45,7 +46,7 @@ export const MeProvider = ({ fallback, children }) => {
     return onWakeUp(refresh);
   }, [refresh, today]);
 
-  return me ? <MeContext value={me}>{children}</MeContext> : fallback;
+  return me ? <MeContext value={broughtForward(me, today)}>{children}</MeContext> : fallback;
 };
 
 export const useMe = () => use(MeContext);

@@ -1,6 +1,6 @@
 import { createContext, use, useEffect, useMemo, useState } from 'react';
 import { CACHE_PART, OUTBOX_PART, PREFERENCES_PART, SESSION_KEY } from '../constants/storageKeys';
-import { createApi } from '../services/api';
+import { createApi, isUnconfirmed } from '../services/api';
 import { createMemberStorage } from '../services/memberStorage';
 import { notifier } from '../services/notifier';
 import { secretStore } from '../services/secretStore';
@@ -20,9 +20,12 @@ const signedOut = (setState, hasExpired) => ({
 const signedIn = (setState, session) => {
   const storage = createMemberStorage(session.userId);
   let hasEnded = false;
+  // If the reply to a deletion is lost, the next refusal of the token is what confirms it.
+  let mayBeDeleted = false;
 
   // The outbox outlives a sign-out, so that edits not yet sent go when the member is back.
-  const end = async ({ hasExpired = false } = {}) => {
+  const end = async ({ isDeleted = false, hasExpired = false } = {}) => {
+    if (isDeleted) await storage.erase([OUTBOX_PART, PREFERENCES_PART]);
     // A late answer to this session must not end the next one.
     if (hasEnded) return;
     hasEnded = true;
@@ -34,7 +37,10 @@ const signedIn = (setState, session) => {
     setState({ session: null, hasExpired });
   };
 
-  const api = createApi({ token: session.token, onSignedOut: () => end({ hasExpired: true }) });
+  const api = createApi({
+    token: session.token,
+    onSignedOut: () => end({ isDeleted: mayBeDeleted, hasExpired: !mayBeDeleted }),
+  });
 
   return {
     userId: session.userId,
@@ -46,9 +52,11 @@ const signedIn = (setState, session) => {
       return end();
     },
     deleteAccount: async () => {
-      await api.delete('me');
-      await storage.erase([OUTBOX_PART, PREFERENCES_PART]);
-      await end();
+      await api.delete('me').catch((error) => {
+        mayBeDeleted ||= isUnconfirmed(error);
+        throw error;
+      });
+      await end({ isDeleted: true });
     },
   };
 };

@@ -1,7 +1,10 @@
 import { createAsyncStoragePersister } from '@tanstack/query-async-storage-persister';
-import { QueryClient } from '@tanstack/react-query';
+import { notifyManager, QueryClient } from '@tanstack/react-query';
 import { STORED_QUERIES } from '../constants/queryKeys';
 import { CACHE_PART } from '../constants/storageKeys';
+
+// The default is a timer, which lets a screen draw once between a save and its data.
+notifyManager.setScheduler(queueMicrotask);
 
 // ky does the retrying, and a call made offline should fail and say so, not wait in silence.
 export const createCache = () =>

@@ -1,24 +1,27 @@
 import { useState } from 'react';
 
 /**
- * What is typed in one field. `read(text)` gives `{ value }` or `{ problem }`; the problem shows
- * from the first `check()` until the text changes. Spread `input` on the field.
+ * One field. It follows `savedText` until it is typed in, and again after `reset()`.
+ * `read(text, isTyped)` gives `{ value }` or `{ problem }`; the problem shows from the first
+ * `check()` until the text changes. Spread `input` on the field.
  */
-export const useField = (initialText, read) => {
-  const [text, setText] = useState(initialText);
+export const useField = (savedText, read) => {
+  const [typed, setTyped] = useState(null);
   const [isChecked, setChecked] = useState(false);
-  const { value, problem } = read(text);
+  const text = typed ?? savedText;
+  const { value, problem } = read(text, typed !== null);
 
-  const onChangeText = (typed) => {
-    setText(typed);
+  const onChangeText = (newText) => {
+    setTyped(newText);
     setChecked(false);
   };
 
   return {
     text,
     value,
-    isChanged: text !== initialText,
+    isChanged: text !== savedText,
     setText: onChangeText,
+    reset: () => onChangeText(null),
     input: { value: text, onChangeText, problem: isChecked ? problem : undefined },
     check: () => {
       setChecked(true);

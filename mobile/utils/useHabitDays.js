@@ -7,8 +7,12 @@ import { useOutbox, useOutboxState } from '../context/OutboxContext';
 
 const selectHabitDays = ({ habitDays }) => habitDays;
 
-const dayAmong = (days, date, { waterGoalMl }) =>
-  days.find((day) => day.date === date) ?? emptyHabitDay(date, waterGoalMl);
+// A change of goal first pins the old one on the day before. So a day with no record had the goal
+// of the next day that has one.
+const dayAmong = (days, date, settings) => {
+  const [next] = days.filter((day) => day.date >= date).sort((a, b) => (a.date < b.date ? -1 : 1));
+  return next?.date === date ? next : emptyHabitDay(date, (next ?? settings).waterGoalMl);
+};
 
 /** The server's days with this phone's waiting edits on top. */
 export const useHabitDays = () => {

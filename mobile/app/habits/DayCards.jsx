@@ -13,6 +13,7 @@ import { View } from 'react-native';
 import AppText from '../../components/AppText';
 import Card from '../../components/Card';
 import CheckRow from '../../components/CheckRow';
+import ConfirmDialog from '../../components/ConfirmDialog';
 import FailureNotice from '../../components/FailureNotice';
 import Fill from '../../components/Fill';
 import IconButton from '../../components/IconButton';
@@ -25,24 +26,45 @@ import { useEditHabitDay, useHabitDays } from '../../utils/useHabitDays';
 import HealthReadouts from './HealthReadouts';
 
 // A component of its own, so that a tap redraws one row and not five.
-const HabitCheck = ({ id, name, isDone, onEdit }) => (
-  <CheckRow
-    icon={HABIT_ICONS[id]}
-    label={name}
-    checked={isDone}
-    onPress={() => onEdit((latest) => habitFlip(latest, id))}
-  />
+const HabitCheck = ({ id, name, isDone, onFlip }) => (
+  <CheckRow icon={HABIT_ICONS[id]} label={name} checked={isDone} onPress={() => onFlip(id)} />
 );
 
 const Checklist = ({ label, day, onEdit }) => {
+  const [isAsking, setAsking] = useState(false);
   const done = HABITS.filter(({ id }) => isHabitDone(day, id)).length;
+  // At the goal, a second tap undoes the first. Above it, water would be lost for good.
+  const hasExtraWater = day.waterMl > day.waterGoalMl;
+
+  const flip = (id) => {
+    setAsking(false);
+    onEdit((latest) => habitFlip(latest, id));
+  };
+  const flipOrAsk = (id) => (id === 'hydration' && hasExtraWater ? setAsking(true) : flip(id));
+
   return (
     <Card label={label} aside={day.waiting ? <WaitingPill /> : `${done} of ${HABITS.length} done`}>
       <View>
         {HABITS.map(({ id, name }) => (
-          <HabitCheck key={id} id={id} name={name} isDone={isHabitDone(day, id)} onEdit={onEdit} />
+          <HabitCheck
+            key={id}
+            id={id}
+            name={name}
+            isDone={isHabitDone(day, id)}
+            onFlip={flipOrAsk}
+          />
         ))}
       </View>
+      {isAsking && (
+        <ConfirmDialog
+          icon="water-minus"
+          title="Untick hydration?"
+          message={`Your water drops from ${grouped(day.waterMl)} ml to ${grouped(habitFlip(day, 'hydration').waterMl)} ml.`}
+          confirmLabel="Untick"
+          onConfirm={() => flip('hydration')}
+          onCancel={() => setAsking(false)}
+        />
+      )}
     </Card>
   );
 };

@@ -1,4 +1,4 @@
-import { grouped, HABIT_LIMITS, WATER_STEP_ML } from '@fitness-benchmark-tracker/rules';
+import { addDays, grouped, HABIT_LIMITS, WATER_STEP_ML } from '@fitness-benchmark-tracker/rules';
 import BusyOverlay from '../../components/BusyOverlay';
 import Card from '../../components/Card';
 import FailureNotice from '../../components/FailureNotice';
@@ -22,6 +22,9 @@ const WaterGoal = () => {
 
   // The new goal starts today; each earlier day keeps the goal that it had.
   const change = useAction(async (waterGoalMl) => {
+    await editDay(addDays(phoneDate(), -1), (yesterday) => ({
+      waterGoalMl: yesterday.waterGoalMl,
+    }));
     await saveSettings({ waterGoalMl });
     await editDay(phoneDate(), () => ({ waterGoalMl }));
   });

@@ -1,4 +1,4 @@
-import { useEffect, useState } from 'react';
+import { useEffect, useRef, useState } from 'react';
 import Button from '../../components/Button';
 import DetailScreen from '../../components/DetailScreen';
 import EmptyState from '../../components/EmptyState';
@@ -8,14 +8,20 @@ import RequestForm from './RequestForm';
 const Facility = ({ navigation }) => {
   const { user, facility } = useMe();
   const status = user.membershipStatus;
-  const [isEditing, setEditing] = useState(status !== 'pending');
+  const [isEditing, setEditing] = useState(false);
+  const lastStatus = useRef(status);
 
-  // Back to the tabs, which then ask for a division.
+  // On approval, back to the tabs, which then ask for a division.
   useEffect(() => {
-    if (status === 'verified' && !isEditing) navigation.goBack();
-  }, [status, isEditing, navigation]);
+    if (lastStatus.current === 'pending' && status === 'verified') navigation.goBack();
+    lastStatus.current = status;
+  }, [status, navigation]);
 
-  if (isEditing || status === 'rejected') return <RequestForm onSent={() => setEditing(false)} />;
+  // A verified member who sends their request unchanged has nothing to wait for.
+  const afterSending = (newStatus) =>
+    newStatus === 'verified' && status === 'verified' ? navigation.goBack() : setEditing(false);
+
+  if (isEditing || status !== 'pending') return <RequestForm onSent={afterSending} />;
   return (
     <DetailScreen eyebrow="Membership" title="Your facility">
       <EmptyState

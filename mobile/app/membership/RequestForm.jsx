@@ -53,7 +53,7 @@ const RequestForm = ({ onSent }) => {
       membershipNumber: number.value,
     });
     await cache.invalidateQueries({ queryKey: ME }, { throwOnError: true });
-    onSent();
+    onSent(cache.getQueryData(ME).user.membershipStatus);
   });
 
   return (

@@ -52,8 +52,11 @@ const EditScore = ({ navigation, route }) => {
   const submit = () => {
     const figures = fields.read();
     if (!figures) return;
-    // Only what was touched is sent, so that another phone's edit to the rest stands.
-    const changes = Object.entries(figures).filter(([name, value]) => value !== score[name]);
+    // Only what was touched is sent, so that another phone's edit to the rest stands. After a
+    // failure everything is, since that attempt may have landed.
+    const changes = Object.entries(figures).filter(
+      ([name, value]) => change.error || value !== score[name],
+    );
     if (changes.length > 0) change.run(score, Object.fromEntries(changes));
     else setDone(true);
   };

@@ -56,6 +56,7 @@ const GoalCard = ({ movement, setUnsaved }) => {
     amendCache(cache, ME, ({ goals }) => ({
       goals: [...goals.filter(({ movementId }) => movementId !== movement.id), answer.goal],
     }));
+    field.reset();
     haptics.commit();
   });
 

@@ -1,4 +1,6 @@
+import { useRefresh } from '../../context/MeContext';
 import { useSession } from '../../context/SessionContext';
+import { isUnconfirmed } from '../../services/api';
 import { haptics } from '../../services/haptics';
 import { useAction } from '../../utils/useAction';
 import { useKeepScore } from './useScoreCache';
@@ -6,9 +8,14 @@ import { useKeepScore } from './useScoreCache';
 /** `run(score, changes)` edits, hides or unhides. None of these earns a banner. */
 export const useChangeScore = (onChanged) => {
   const { api } = useSession();
+  const refresh = useRefresh();
   const keepScore = useKeepScore();
   return useAction(async ({ id }, changes) => {
-    const { score } = await api.patch(`scores/${id}`, changes);
+    const { score } = await api.patch(`scores/${id}`, changes).catch((error) => {
+      // It may have landed all the same, and the screens should not go on showing otherwise.
+      if (isUnconfirmed(error)) refresh();
+      throw error;
+    });
     keepScore(score);
     haptics.commit();
     onChanged?.();

@@ -27,7 +27,12 @@ export const useBanners = (movementId) => {
   const isShown = (banner) => !movementId || banner.movementId === movementId;
   return {
     // Checked again here, since another phone may have changed the score.
-    banners: stored.filter((banner) => isShown(banner) && isBannerTrue(banner, scores)),
+    banners: stored
+      .filter((banner) => isShown(banner) && isBannerTrue(banner, scores))
+      .map((banner) => ({
+        ...banner,
+        loadKg: scores.find(({ id }) => id === banner.scoreId).loadKg,
+      })),
     dismiss: () =>
       cache.setQueryData(
         BANNERS,

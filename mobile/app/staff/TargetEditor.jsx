@@ -8,6 +8,7 @@ import {
   SCALING_NOTES_LENGTH,
   targetLimit,
 } from '@fitness-benchmark-tracker/rules';
+import { useQueryClient } from '@tanstack/react-query';
 import Button from '../../components/Button';
 import Card from '../../components/Card';
 import DetailScreen from '../../components/DetailScreen';
@@ -15,7 +16,9 @@ import LeaveGuard from '../../components/LeaveGuard';
 import Loading from '../../components/Loading';
 import NumberField from '../../components/NumberField';
 import TextField from '../../components/TextField';
+import { GUIDES } from '../../constants/queryKeys';
 import { useSession } from '../../context/SessionContext';
+import { amendCache } from '../../services/cache';
 import { allValid, checkedBy, useField } from '../../utils/useField';
 import { useGuides } from '../../utils/useGuides';
 import LoadField from '../scores/LoadField';
@@ -26,6 +29,7 @@ const PROSE = { multiline: true, autoCapitalize: 'sentences', autoCorrect: true 
 
 const TargetForm = ({ heading, movement, target, guide }) => {
   const { api } = useSession();
+  const cache = useQueryClient();
   const value = useField(String(target.targetValue), (text) =>
     readNumber(targetLimit(movement), text),
   );
@@ -39,15 +43,22 @@ const TargetForm = ({ heading, movement, target, guide }) => {
 
   // Only what changed is saved, so that the rest keeps following the network's program.
   const save = useStaffAction(async () => {
-    const entry = `${movement.id}/${target.division}`;
+    const put = async (list, changes) => {
+      const answer = await api.put(`staff/${list}/${movement.id}/${target.division}`, changes);
+      // The first entry that matches is the one in force.
+      amendCache(cache, GUIDES, (content) => ({
+        [list]: [...Object.values(answer), ...content[list]],
+      }));
+    };
     if (isTargetChanged) {
-      await api.put(`staff/targets/${entry}`, {
+      await put('targets', {
         targetValue: value.value,
         recommendedLoadKg: load.value,
         scalingNotes: notes.text,
       });
     }
-    if (body.isChanged) await api.put(`staff/guides/${entry}`, { body: body.text });
+    if (body.isChanged) await put('guides', { body: body.text });
+    [value, load, notes, body].forEach((field) => field.reset());
     return 'Saved for your facility.';
   });
 
@@ -83,8 +94,7 @@ const TargetEditor = ({ route: { params } }) => {
   const movement = movementById(params.movementId);
   const heading = { eyebrow: divisionName(params.division), title: movement.name };
 
-  // A form that opened on the cached copy could write another coach's change back out.
-  if (!query.data || !query.isFetchedAfterMount) {
+  if (!query.data) {
     return (
       <DetailScreen {...heading}>
         <Loading query={query} />
