@@ -28,13 +28,17 @@ export const addToCounter = (db, { key, step, limit, windowMs, now }) => {
     .executeTakeFirstOrThrow();
 };
 
-export const takeOneBack = (db, keys) =>
-  db
+// One statement a key. PostgreSQL locks a statement's rows in whatever order it finds them, so
+// two requests that changed the same pair at once could each wait for the other.
+
+export const takeOneBack = async (db, keys) => {
+  const lowered = db
     .updateTable('counters')
     .set({ count: sql`"count" - 1` })
-    .where('key', 'in', keys)
-    .where('count', '>', 0)
-    .execute();
+    .where('count', '>', 0);
+  for (const key of keys) await lowered.where('key', '=', key).execute();
+};
 
-export const clearCounters = (db, keys) =>
-  db.deleteFrom('counters').where('key', 'in', keys).execute();
+export const clearCounters = async (db, keys) => {
+  for (const key of keys) await db.deleteFrom('counters').where('key', '=', key).execute();
+};
