@@ -1,8 +1,12 @@
 import { Migrator } from 'kysely';
 import * as firstRelease from './migrations/001-first-release.js';
+import * as keepRevisions from './migrations/002-keep-revisions.js';
 
 // A released migration never changes. Add a new one below it.
-const MIGRATIONS = { '001-first-release': firstRelease };
+const MIGRATIONS = {
+  '001-first-release': firstRelease,
+  '002-keep-revisions': keepRevisions,
+};
 
 export const migrate = async (db) => {
   const migrator = new Migrator({ db, provider: { getMigrations: async () => MIGRATIONS } });

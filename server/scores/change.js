@@ -2,7 +2,7 @@ import { checkScore, movementById } from '#rules';
 import { untilWritten } from '../database/conflicts.js';
 import { enforce, found } from '../http/refuse.js';
 import { instant } from '../time.js';
-import { reviseScore, scoreOfMember, updateScore } from './queries.js';
+import { scoreOfMember, updateScore } from './queries.js';
 
 /** Edits, hides or unhides. Only a new value or load counts as an edit, so a repeat is harmless. */
 export const changeScore = (db, userId, scoreId, changes, now) =>
@@ -10,9 +10,8 @@ export const changeScore = (db, userId, scoreId, changes, now) =>
     const score = found(await scoreOfMember(db, userId, scoreId));
     const changed = { ...score, ...changes };
     enforce(checkScore(movementById(score.movementId), changed));
-    if (changed.value === score.value && changed.loadKg === score.loadKg) {
-      return updateScore(db, score, changes);
-    }
+    const isEdit = changed.value !== score.value || changed.loadKg !== score.loadKg;
     const noReceipt = { requestId: null, previousBest: null };
-    return reviseScore(db, score, { ...changes, ...noReceipt, editedAt: instant(now) });
+    const edit = isEdit && { ...noReceipt, editedAt: instant(now) };
+    return updateScore(db, score, { ...changes, ...edit });
   });

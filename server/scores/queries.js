@@ -1,10 +1,9 @@
 import { compiledOnce, pick } from '../database/compiledOnce.js';
-import { atomically } from '../database/conflicts.js';
 import { scoreFields } from './schemas.js';
 
-// A score's row also holds the receipt of the save that wrote it (requestId, previousBest), and
-// moves to scoreRevisions, receipt and all, when it is edited or replaced. So a first log is one
-// insert, and any save can be answered again.
+// A score's row also holds the receipt of the save that wrote it (requestId, previousBest). The
+// keepRevision trigger copies the row to scoreRevisions, receipt and all, when it is edited or
+// replaced. So each save is one statement, and can be answered again.
 
 const VERSIONED = ['value', 'loadKg', 'editedAt', 'requestId', 'previousBest', 'version'];
 const FIXED = ['id', 'userId', 'movementId', 'cycleId', 'recordedAt'];
@@ -59,10 +58,6 @@ const updateRow = compiledOnce((db, score) =>
     .returning('id'),
 );
 
-const keepRevision = compiledOnce((db, score) =>
-  db.insertInto('scoreRevisions').values({ scoreId: score.id, ...pick(score, VERSIONED) }),
-);
-
 /** Returns the score, or null if someone else has filled its slot. */
 export const insertScore = async (db, score) =>
   (await insertRow(db, score)).length > 0 ? score : null;
@@ -72,11 +67,3 @@ export const updateScore = async (db, score, changes) => {
   const changed = { ...score, ...changes, version: score.version + 1, versionRead: score.version };
   return (await updateRow(db, changed)).length > 0 ? changed : null;
 };
-
-/** As `updateScore`, but keeps what the score was. */
-export const reviseScore = (db, score, changes) =>
-  atomically(db, async (trx) => {
-    const revised = await updateScore(trx, score, changes);
-    if (revised) await keepRevision(trx, score);
-    return revised;
-  });

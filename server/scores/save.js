@@ -12,7 +12,7 @@ import { untilWritten } from '../database/conflicts.js';
 import { enforce, refuse } from '../http/refuse.js';
 import { gymCalendar, namedCycle, openLateEntries } from '../program/calendar.js';
 import { instant } from '../time.js';
-import { insertScore, revisedScoresOfRequest, reviseScore, scoresOfMovement } from './queries.js';
+import { insertScore, revisedScoresOfRequest, scoresOfMovement, updateScore } from './queries.js';
 
 // A save always leaves its score visible, so that is how a repeated request sees it too.
 const answerFor = (saved) => ({
@@ -66,7 +66,7 @@ export const saveScore = (db, member, request, now) => {
     const previousBest = personalRecord(scores, movementId)?.value ?? null;
     const fields = { ...save, cycleId, value, loadKg, hidden: false, previousBest };
     const saved = existing
-      ? await reviseScore(db, existing, { ...fields, editedAt: instant(now) })
+      ? await updateScore(db, existing, { ...fields, editedAt: instant(now) })
       : await logFirstScore(db, fields, now);
     return saved && answerFor(saved);
   });

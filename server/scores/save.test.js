@@ -134,6 +134,14 @@ test("a repeated request gets its first answer after a hide, replace, edit or th
   }
 });
 
+test('a repeated request gets its first answer after a replace with the same digits', async (t) => {
+  const member = await (await openGym(t)).addMember();
+  const requestId = randomUUID();
+  const first = accepted(await member.log(30, { requestId }));
+  accepted(await member.log(30, { replace: true }));
+  assert.deepEqual(accepted(await member.log(30, { requestId })), first);
+});
+
 test('a requestId never finds the answer of another movement or another member', async (t) => {
   const gym = await openGym(t);
   const [member, other] = [await gym.addMember(), await gym.addMember()];
