@@ -12,6 +12,8 @@ const connect = (path) => {
   sqlite.pragma('synchronous = FULL');
   sqlite.pragma('foreign_keys = ON');
   sqlite.pragma('secure_delete = ON');
+  // In KB, and a quarter of the default. The system caches the file anyway.
+  sqlite.pragma('cache_size = -4000');
   return sqlite;
 };
 
