@@ -162,6 +162,15 @@ scene(
     await phone.relaunch();
     await phone.sees(/^Deadlift, 90% of target/, 'img');
     await phone.sees(/^Workout: \d+ of 90 days/, 'img');
+
+    // The other tabs are built behind it, unseen and without a request of their own.
+    for (const name of ['Benchmarks', 'Habits', 'Learn', 'Profile']) {
+      const title = phone.page.getByRole('heading', { name, level: 1, includeHidden: true });
+      await title.waitFor({ state: 'attached' });
+      assert.equal(await title.isVisible(), false);
+    }
+    await phone.tab('Profile');
+    await phone.isOn('Profile');
     assert.deepEqual(phone.calls, ['GET /me']);
   },
 );

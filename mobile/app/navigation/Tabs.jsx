@@ -8,6 +8,7 @@ import Dashboard from '../tabs/Dashboard';
 import Habits from '../tabs/Habits';
 import Learn from '../tabs/Learn';
 import Profile from '../tabs/Profile';
+import DrawnAhead from './DrawnAhead';
 import { NO_HEADER } from './Navigation';
 
 const Tab = createBottomTabNavigator();
@@ -35,12 +36,15 @@ const useNextStepPrompt = (navigation) => {
   );
 };
 
+const OPTIONS = { ...NO_HEADER, lazy: false };
+
+const drawAhead = ({ children }) => <DrawnAhead>{children}</DrawnAhead>;
 const drawTabBar = (props) => <TabBar {...props} />;
 
 const Tabs = ({ navigation }) => {
   useNextStepPrompt(navigation);
   return (
-    <Tab.Navigator screenOptions={NO_HEADER} tabBar={drawTabBar}>
+    <Tab.Navigator screenOptions={OPTIONS} screenLayout={drawAhead} tabBar={drawTabBar}>
       <Tab.Screen name="Dashboard" component={Dashboard} />
       <Tab.Screen name="Benchmarks" component={Benchmarks} />
       <Tab.Screen name="Habits" component={Habits} />

@@ -1,4 +1,5 @@
 import { MOVEMENTS } from '@fitness-benchmark-tracker/rules';
+import { useIsFocused } from '@react-navigation/native';
 import Group from '../../components/Group';
 import ListRow from '../../components/ListRow';
 import RiseIn from '../../components/RiseIn';
@@ -7,8 +8,8 @@ import { useGuides } from '../../utils/useGuides';
 import TabScreen from './TabScreen';
 
 const Learn = ({ navigation }) => {
-  // Fetched here, so that a guide opens at once and is there offline.
-  useGuides();
+  // Fetched when the tab is opened, so that a guide opens at once and is there offline.
+  useGuides({ enabled: useIsFocused() });
   return (
     <TabScreen eyebrow="Standards and scaling" title="Learn">
       <RiseIn>
