@@ -5,6 +5,42 @@ const forbidImports = (group, message) => ({
   'no-restricted-imports': ['error', { patterns: [{ group, message }] }],
 });
 
+// From the top down. A folder imports only from those after it.
+const APP_FOLDERS = ['app', 'components', 'data', 'context', 'services', 'utils', 'constants'];
+
+const ONLY_IN_DATA = {
+  group: [
+    'ky',
+    '@tanstack/*',
+    '**/services/api',
+    '**/services/writing',
+    '**/data/api',
+    '**/data/cache',
+  ],
+  message: 'The server and the cache are reached through the hooks in data/.',
+};
+
+const importRulesFor = (folder, level) => {
+  const patterns = [
+    { group: ['**/server/**'], message: 'Share code through rules/.' },
+    level > 0 && {
+      regex: `^(\\.\\./)+(${APP_FOLDERS.slice(0, level).join('|')})/`,
+      message: `Imports run downward: ${APP_FOLDERS.join(', ')}.`,
+    },
+    folder === 'components' && {
+      group: ['**/data/**'],
+      message: 'A component gets its data as props.',
+    },
+    folder === 'services' && { regex: '^react$', message: 'Services hold no React.' },
+    !['data', 'services'].includes(folder) && ONLY_IN_DATA,
+  ];
+  return {
+    files: [`mobile/${folder}/**`],
+    ignores: ['**/*.test.*'],
+    rules: { 'no-restricted-imports': ['error', { patterns: patterns.filter(Boolean) }] },
+  };
+};
+
 export default [
   { ignores: ['web-build', '.data', '**/.expo', 'mobile/dist', 'mobile/android', 'mobile/ios'] },
   ...expo,
@@ -59,11 +95,5 @@ export default [
     ),
   },
   { files: ['mobile/**'], rules: forbidImports(['**/server/**'], 'Share code through rules/.') },
-  {
-    files: ['mobile/services/**'],
-    rules: forbidImports(
-      ['**/server/**', 'react', '**/context/**', '**/components/**'],
-      'Services hold no React and no server code.',
-    ),
-  },
+  ...APP_FOLDERS.map(importRulesFor),
 ];

@@ -18,8 +18,16 @@ const project = (platform) => {
     resolver: require.resolve('react-native-worklets/jest/resolver'),
     setupFilesAfterEnv: ['<rootDir>/testing/setup.js'],
     // Named outright, since Jest runs from the repository's root, where Babel would not find it.
+    // The React Compiler is on, as it is in the shipped app.
     transform: {
-      [sources]: [babelJest, { ...babelOptions, configFile: require.resolve('./babel.config') }],
+      [sources]: [
+        babelJest,
+        {
+          ...babelOptions,
+          caller: { ...babelOptions.caller, supportsReactCompiler: true },
+          configFile: require.resolve('./babel.config'),
+        },
+      ],
     },
     transformIgnorePatterns: [
       leftAsPublished.replace('(?!(', `(?!(${ES_MODULES.join('|')}|`),

@@ -34,5 +34,7 @@ export const checkCode = (typed) =>
 export const checkFilled = (typed, what) =>
   typed.trim() === '' ? refusal('invalid_input', `Enter ${what}.`) : null;
 
+export const isStaff = (user) => user.role === 'staff';
+
 /** Staff count as verified. */
-export const isVerified = (user) => user.role === 'staff' || user.membershipStatus === 'verified';
+export const isVerified = (user) => isStaff(user) || user.membershipStatus === 'verified';

@@ -1,5 +1,5 @@
 import { refusal } from './refusals.js';
-import { grouped } from './text.js';
+import { withCommas } from './text.js';
 
 // A limit is { label, min, max, unit, whole }, with both ends allowed. The form and the server
 // check against the same one.
@@ -16,7 +16,7 @@ export const scoreLimit = (movement) => ({
 export const targetLimit = (movement) => ({ ...scoreLimit(movement), min: 1 });
 
 /** "0 to 600 meters" */
-export const rangeOf = ({ min, max, unit }) => `${grouped(min)} to ${grouped(max)} ${unit}`;
+export const rangeOf = ({ min, max, unit }) => `${withCommas(min)} to ${withCommas(max)} ${unit}`;
 
 export const checkNumber = (limit, value) => {
   if (!(value >= limit.min && value <= limit.max)) {

@@ -37,4 +37,4 @@ export const unitWord = (movement, value) => {
 };
 
 /** "270 m", "38 reps" */
-export const amount = (movement, value) => `${value} ${unitWord(movement, value)}`;
+export const scoreText = (movement, value) => `${value} ${unitWord(movement, value)}`;

@@ -9,6 +9,8 @@ export const REASONS = {
   email_in_use: 'That email already has an account. Sign in, or reset your password.',
   no_network: 'No connection. Check your Wi-Fi or mobile data, then try again.',
   timeout: 'The server took too long to answer. Try again.',
+  not_received: 'That did not reach the server, so nothing changed. Try again.',
+  unavailable: 'The server cannot use its database just now. Try again in a moment.',
   text_failed: 'The text with your code could not be sent. Try again in a few minutes.',
   rate_limited: 'Too many requests. Wait a minute, then try again.',
   signed_out: 'You are signed out. Sign in again to carry on.',
@@ -22,6 +24,8 @@ export const REASONS = {
   week_closed: 'Benchmark week is closed. Ask a coach if you need late entry.',
   score_exists: 'You already have a score for this movement and quarter. Replace it, or keep it.',
   division_locked: 'Your division is locked until this cycle ends.',
+  out_of_date: 'That has changed since you last saw it. Look again, then retry.',
+  limit_reached: 'That is past a limit of this account.',
   server_error: 'The server had a problem. Try again in a moment.',
 };
 

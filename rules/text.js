@@ -1,8 +1,8 @@
 /** "1 day", "2 days" */
-export const counted = (count, noun) => `${grouped(count)} ${noun}${count === 1 ? '' : 's'}`;
+export const countText = (count, noun) => `${withCommas(count)} ${noun}${count === 1 ? '' : 's'}`;
 
 /** "2,000", the same in every locale. */
-export const grouped = (number) => String(number).replace(/\B(?=(\d{3})+$)/g, ',');
+export const withCommas = (number) => String(number).replace(/\B(?=(\d{3})+$)/g, ',');
 
 /** Drops case, accents and outer spaces, so that "san jose" finds "San José". */
 export const folded = (text) =>

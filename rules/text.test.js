@@ -1,10 +1,10 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
-import { counted, searchFor } from './index.js';
+import { countText, searchFor } from './index.js';
 
 test('counts are grouped and take their plural', () => {
   assert.deepEqual(
-    [0, 1, 12_000].map((count) => counted(count, 'day')),
+    [0, 1, 12_000].map((count) => countText(count, 'day')),
     ['0 days', '1 day', '12,000 days'],
   );
 });

@@ -5,7 +5,7 @@ import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { SafeAreaProvider } from 'react-native-safe-area-context';
 import ErrorBoundary from '../components/ErrorBoundary';
 import { fontFiles } from '../constants/fontFiles';
-import { SessionProvider, useSession } from '../context/SessionContext';
+import { SignInProvider, useSignIn } from '../context/SignInContext';
 import { ThemeProvider } from '../context/ThemeContext';
 import MemberApp from './MemberApp';
 import AccountStack from './navigation/AccountStack';
@@ -13,7 +13,7 @@ import AccountStack from './navigation/AccountStack';
 SplashScreen.preventAutoHideAsync();
 
 const CurrentApp = () => {
-  const { userId } = useSession();
+  const { userId } = useSignIn();
   // The key gives each member a cache and a queue of their own.
   return userId ? <MemberApp key={userId} /> : <AccountStack />;
 };
@@ -28,9 +28,9 @@ const App = () => {
         <SafeAreaProvider>
           <ThemeProvider>
             <StatusBar style="auto" />
-            <SessionProvider>
+            <SignInProvider>
               <CurrentApp />
-            </SessionProvider>
+            </SignInProvider>
           </ThemeProvider>
         </SafeAreaProvider>
       </GestureHandlerRootView>

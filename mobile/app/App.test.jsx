@@ -3,7 +3,7 @@ import AsyncStorage from '@react-native-async-storage/async-storage';
 import { act, configure, fireEvent, render, screen, waitFor } from '@testing-library/react-native';
 import * as SecureStore from 'expo-secure-store';
 import { AccessibilityInfo } from 'react-native';
-import { SESSION_KEY } from '../constants/storageKeys';
+import { SIGN_IN_KEY } from '../constants/storageKeys';
 import { fakeNetwork, fakeNotifications } from '../testing/fakeDevice';
 import { startStandIn } from '../testing/standIn';
 import App from './App';
@@ -63,7 +63,7 @@ test('a new PR is announced, and the token is kept only in the secure store', as
   await tap('Replace');
   expect(await screen.findByText('Your PR is now 38 reps')).toBeOnTheScreen();
 
-  const { token } = JSON.parse(await SecureStore.getItemAsync(SESSION_KEY));
+  const { token } = JSON.parse(await SecureStore.getItemAsync(SIGN_IN_KEY));
   const stored = await AsyncStorage.multiGet(await AsyncStorage.getAllKeys());
   expect(JSON.stringify(stored)).toContain('deadlift');
   expect(JSON.stringify(stored)).not.toContain(token);
@@ -108,7 +108,7 @@ test('reminders are scheduled on the phone, and cancelled at sign-out', async ()
   await tap('Sign out');
   await screen.findByText('Beat your last quarter');
   expect(fakeNotifications.scheduled()).toEqual([]);
-  expect(await SecureStore.getItemAsync(SESSION_KEY)).toBeNull();
+  expect(await SecureStore.getItemAsync(SIGN_IN_KEY)).toBeNull();
 });
 
 test('Profile says so when notifications are denied', async () => {

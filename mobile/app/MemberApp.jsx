@@ -3,17 +3,17 @@ import { useEffect } from 'react';
 import Button from '../components/Button';
 import Loading from '../components/Loading';
 import Screen from '../components/Screen';
-import { CacheProvider } from '../context/CacheContext';
-import { HealthProvider } from '../context/HealthContext';
-import { MeProvider, useMeQuery } from '../context/MeContext';
-import { OutboxProvider } from '../context/OutboxContext';
+import { CacheProvider } from '../data/CacheProvider';
+import { HealthProvider } from './health/HealthProvider';
+import { MeProvider, useMeQuery } from '../data/me';
+import { OutboxProvider } from '../data/OutboxProvider';
 import { PreferencesProvider } from '../context/PreferencesContext';
-import { useSession } from '../context/SessionContext';
+import { useSignOut } from '../data/account';
 import { TodayProvider } from '../context/TodayContext';
 import MemberStack from './navigation/MemberStack';
 
 const FirstLoad = () => {
-  const { signOut } = useSession();
+  const signOut = useSignOut();
   useEffect(() => SplashScreen.hide(), []);
   return (
     <Screen>

@@ -1,6 +1,7 @@
 import { StyleSheet, Text } from 'react-native';
 import { CAPPED_SCALE, scalable, textStyles } from '../constants/theme';
 import { useTheme } from '../context/ThemeContext';
+import { unbroken } from '../utils/unbroken';
 
 const ALREADY_LARGE = 26;
 
@@ -18,7 +19,15 @@ const growing = sheetWith(scalable);
 const capped = sheetWith((size) => size);
 
 /** `kind` names a text style, and `tone` a colour of the theme. */
-const AppText = ({ kind = 'body', tone = 'text', centered, inFixedShape, style, ...props }) => {
+const AppText = ({
+  kind = 'body',
+  tone = 'text',
+  centered,
+  inFixedShape,
+  style,
+  children,
+  ...props
+}) => {
   const theme = useTheme();
   const isCapped = inFixedShape || textStyles[kind].size >= ALREADY_LARGE;
   return (
@@ -31,7 +40,9 @@ const AppText = ({ kind = 'body', tone = 'text', centered, inFixedShape, style, 
         style,
       ]}
       {...props}
-    />
+    >
+      {typeof children === 'string' ? unbroken(children) : children}
+    </Text>
   );
 };
 

@@ -2,6 +2,7 @@ import { useEffect } from 'react';
 import { Keyboard, Modal, Platform, ScrollView, StyleSheet } from 'react-native';
 import { Dialog, Portal } from 'react-native-paper';
 import { space } from '../constants/theme';
+import { useSingleTap } from '../utils/useSingleTap';
 import AppText from './AppText';
 import Button from './Button';
 import IconDisc from './IconDisc';
@@ -30,13 +31,14 @@ const ConfirmDialog = ({
   onCancel,
   children,
 }) => {
+  const dismiss = useSingleTap(onCancel);
   useEffect(() => {
     if (Platform.OS !== 'web') Keyboard.dismiss();
   }, []);
 
   return (
     <Layer title={title} onCancel={onCancel}>
-      <Dialog visible style={styles.dialog} onDismiss={onCancel}>
+      <Dialog visible style={styles.dialog} onDismiss={dismiss}>
         <ScrollView style={styles.scroll} contentContainerStyle={styles.content}>
           <IconDisc name={icon} tone={destructive ? 'danger' : 'accent'} />
           <AppText kind="figure" centered role="heading" aria-level={2}>

@@ -24,14 +24,26 @@ const CALENDAR_THEME = {
 const MonthHeader = ({ month, addMonth }) => (
   <View>
     <Row spread>
-      <IconButton bare icon="chevron-left" label="Previous month" onPress={() => addMonth(-1)} />
+      <IconButton
+        bare
+        repeats
+        icon="chevron-left"
+        label="Previous month"
+        onPress={() => addMonth(-1)}
+      />
       <Fill>
         <AppText
           kind="headline"
           centered
         >{`${monthName(month.toString('yyyy-MM-dd'))} ${month.getFullYear()}`}</AppText>
       </Fill>
-      <IconButton bare icon="chevron-right" label="Next month" onPress={() => addMonth(1)} />
+      <IconButton
+        bare
+        repeats
+        icon="chevron-right"
+        label="Next month"
+        onPress={() => addMonth(1)}
+      />
     </Row>
     <Row gap={0} aria-hidden>
       {WEEKDAYS.map((weekday) => (

@@ -6,6 +6,7 @@ import AppText from './AppText';
 import Button from './Button';
 import Fill from './Fill';
 import Icon from './Icon';
+import { useReveal } from './reveal';
 import Row from './Row';
 
 const ICONS = {
@@ -15,10 +16,17 @@ const ICONS = {
   danger: 'alert-circle-outline',
 };
 
-/** A tinted banner. `actions` is a list of `{ label, onPress }`. */
-const Notice = ({ tone = 'accent', icon = ICONS[tone], title, message, actions = [] }) => {
+/** A tinted banner. `actions` is a list of `{ label, onPress }`. An urgent one scrolls into view. */
+const Notice = ({
+  tone = 'accent',
+  icon = ICONS[tone],
+  isUrgent = tone === 'danger',
+  title,
+  message,
+  actions = [],
+}) => {
   const theme = useTheme();
-  const isUrgent = tone === 'danger';
+  const ref = useReveal(isUrgent && `${title} ${message}`);
 
   // VoiceOver reads nothing out for a role alone.
   useEffect(() => {
@@ -28,6 +36,7 @@ const Notice = ({ tone = 'accent', icon = ICONS[tone], title, message, actions =
 
   return (
     <Row
+      ref={ref}
       gap={space.m}
       style={[
         styles.notice,

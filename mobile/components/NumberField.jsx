@@ -37,6 +37,7 @@ const NumberField = ({
       icon={icon}
       label={`${verb} ${(props.name ?? props.label).toLowerCase()}`}
       size={large ? 56 : 52}
+      repeats
       onPress={() => stepBy(change)}
     />
   );

@@ -3,12 +3,14 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { PAGE_WIDTH, space } from '../constants/theme';
 import { themedStyles } from '../context/ThemeContext';
 import BusyOverlay from './BusyOverlay';
+import { RevealContext, useRevealingScroll } from './reveal';
 
 /** A scrolling page. Its `footer` stays in view above the keyboard. */
 const Screen = ({ header, footer, busy, bottomClearance = 0, refreshControl, children }) => {
   const styles = useStyles();
   const insets = useSafeAreaInsets();
   const bottom = insets.bottom + space.l;
+  const { frameRef, scrollRef, topRef, reveal } = useRevealingScroll(bottomClearance);
 
   return (
     // Padding on Android too: an edge-to-edge window is not resized for the keyboard.
@@ -18,18 +20,22 @@ const Screen = ({ header, footer, busy, bottomClearance = 0, refreshControl, chi
       role="main"
       style={[styles.screen, { paddingTop: insets.top }]}
     >
-      <ScrollView
-        keyboardShouldPersistTaps="handled"
-        refreshControl={refreshControl}
-        contentContainerStyle={[
-          styles.column,
-          styles.page,
-          { paddingBottom: footer ? space.l : bottom + bottomClearance },
-        ]}
-      >
-        {header}
-        {children}
-      </ScrollView>
+      <View ref={frameRef} collapsable={false} style={styles.frame}>
+        <ScrollView
+          ref={scrollRef}
+          keyboardShouldPersistTaps="handled"
+          refreshControl={refreshControl}
+          contentContainerStyle={[
+            styles.column,
+            styles.page,
+            { paddingBottom: footer ? space.l : bottom + bottomClearance },
+          ]}
+        >
+          <View ref={topRef} collapsable={false} style={styles.top} />
+          {header}
+          <RevealContext value={reveal}>{children}</RevealContext>
+        </ScrollView>
+      </View>
       {footer && (
         <View style={[styles.column, styles.footer, { paddingBottom: bottom }]}>{footer}</View>
       )}
@@ -40,6 +46,8 @@ const Screen = ({ header, footer, busy, bottomClearance = 0, refreshControl, chi
 
 const useStyles = themedStyles((theme) => ({
   screen: { flex: 1, backgroundColor: theme.canvas },
+  frame: { flex: 1 },
+  top: { position: 'absolute', top: 0 },
   column: { alignSelf: 'center', width: '100%', maxWidth: PAGE_WIDTH, paddingHorizontal: space.l },
   page: { flexGrow: 1, gap: space.m, paddingTop: space.l },
   footer: { gap: space.s, paddingTop: space.s },

@@ -45,7 +45,7 @@ const Option = ({ item, onLayout }) => {
 };
 
 /** A dropdown of `options`, each `{ value, label, detail }`. `searchLabel` adds a search box. */
-const Select = ({ label, options, value, placeholder, searchLabel, problem, onChange }) => {
+const Select = ({ label, options, value, placeholder, searchLabel, problem, checks, onChange }) => {
   const styles = useStyles();
   const theme = useTheme();
   const dropdown = useRef(null);
@@ -125,7 +125,7 @@ const Select = ({ label, options, value, placeholder, searchLabel, problem, onCh
           />
         </ChoiceContext>
       </View>
-      <FieldNote problem={problem} />
+      <FieldNote problem={problem} checks={checks} />
     </View>
   );
 };

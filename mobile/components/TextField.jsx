@@ -15,6 +15,7 @@ const TextField = ({
   name = label,
   hint,
   problem,
+  checks,
   before,
   after,
   aside,
@@ -46,7 +47,7 @@ const TextField = ({
         />
         {after}
       </Row>
-      <FieldNote hint={hint} problem={problem} />
+      <FieldNote hint={hint} problem={problem} checks={checks} />
     </View>
   );
 };

@@ -1,6 +1,6 @@
 // What is stored under these keys must open in every later release.
 
-export const SESSION_KEY = 'session';
+export const SIGN_IN_KEY = 'session';
 
 export const memberKey = (userId, part) => `member/${userId}/${part}`;
 

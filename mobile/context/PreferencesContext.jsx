@@ -1,6 +1,6 @@
 import { createContext, use, useEffect, useMemo, useState } from 'react';
 import { PREFERENCES_PART } from '../constants/storageKeys';
-import { useSession } from './SessionContext';
+import { useSignIn } from './SignInContext';
 
 const DEFAULTS = { loadUnit: 'kg', health: 'off' };
 
@@ -8,7 +8,7 @@ const PreferencesContext = createContext(null);
 
 /** Choices that belong to this member on this device. */
 export const PreferencesProvider = ({ children }) => {
-  const { storage } = useSession();
+  const { storage } = useSignIn();
   const [preferences, setPreferences] = useState(null);
 
   useEffect(() => {

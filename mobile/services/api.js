@@ -10,7 +10,11 @@ AbortSignal.prototype.throwIfAborted ??= function throwIfAborted() {
 };
 
 /** The request may or may not have been carried out, so it is worth sending again. */
-export const isUnconfirmed = ({ code }) => ['no_network', 'timeout', 'server_error'].includes(code);
+export const isUnconfirmed = ({ code }) =>
+  ['no_network', 'timeout', 'server_error', 'unavailable'].includes(code);
+
+/** The failure says nothing about the request itself, which may work later as it is. */
+export const isOutOfReach = (error) => isUnconfirmed(error) || error.code === 'rate_limited';
 
 // ky's timeout ends when the headers arrive, and a weak signal can stall the body too.
 const readText = (response) =>
@@ -59,6 +63,6 @@ export const createApi = ({ token, onSignedOut } = {}) => {
     post: (path, json) => call('post', path, { json, canRepeat: Boolean(json?.requestId) }),
     put: (path, json) => call('put', path, { json }),
     patch: (path, json) => call('patch', path, { json }),
-    delete: (path) => call('delete', path, {}),
+    delete: (path, searchParams) => call('delete', path, { searchParams }),
   };
 };

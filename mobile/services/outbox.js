@@ -1,16 +1,14 @@
 import { nextStamp, withItem, withoutItem } from '@fitness-benchmark-tracker/rules';
 import { OUTBOX_PART } from '../constants/storageKeys';
-import { isUnconfirmed } from './api';
+import { isOutOfReach } from './api';
+import { backOffMs } from './wakeUps';
 
 // Lets the screen paint first, and lets a run of quick taps go as one request.
 const SEND_AFTER_MS = 150;
-const FIRST_WAIT_MS = 2000;
-const LONGEST_WAIT_MS = 60_000;
 
 const EMPTY = { items: [], refused: [], lastStamp: null };
 
-const isForLater = (error) =>
-  isUnconfirmed(error) || ['rate_limited', 'signed_out'].includes(error.code);
+const isForLater = (error) => isOutOfReach(error) || error.code === 'signed_out';
 
 const sameAs = (sent) => (item) => JSON.stringify(item) === JSON.stringify(sent);
 
@@ -66,7 +64,7 @@ export const createOutbox = ({ storage, send }) => {
       while (isRunning && state.items.length > 0) await sendFirst();
       failures = 0;
     } catch {
-      flushAfter(Math.min(LONGEST_WAIT_MS, FIRST_WAIT_MS * 2 ** failures++));
+      flushAfter(backOffMs(failures++));
     } finally {
       isSending = false;
     }

@@ -1,6 +1,9 @@
 import { addNetworkStateListener, getNetworkStateAsync } from 'expo-network';
 import { AppState } from 'react-native';
 
+const FIRST_WAIT_MS = 2000;
+const LONGEST_WAIT_MS = 60_000;
+
 export const onForeground = (listener) => {
   const subscription = AppState.addEventListener('change', (state) => {
     if (state === 'active') listener();
@@ -24,3 +27,18 @@ export const onWakeUp = (listener) => {
     network.remove();
   };
 };
+
+/** How long to wait after that many failures in a row. */
+export const backOffMs = (failures) => Math.min(LONGEST_WAIT_MS, FIRST_WAIT_MS * 2 ** failures);
+
+/** Resolves at the next wake-up, or after `longestMs` without one. */
+export const nextWakeUp = (longestMs) =>
+  new Promise((resolve) => {
+    const wake = () => {
+      clearTimeout(timer);
+      stopListening();
+      resolve();
+    };
+    const timer = setTimeout(wake, longestMs);
+    const stopListening = onWakeUp(wake);
+  });

@@ -1,9 +1,9 @@
-import { amount, deviceDay, loadText, shortDate } from '@fitness-benchmark-tracker/rules';
+import { scoreText, deviceDay, loadText, shortDate } from '@fitness-benchmark-tracker/rules';
 
 export const NO_VALUE = '–';
 
 /** Joins facts with a middle dot, leaving out the missing ones. */
-export const facts = (...parts) => parts.filter(Boolean).join(' · ');
+export const joinFacts = (...parts) => parts.filter(Boolean).join(' · ');
 
 /** "45 kg", or null for a score with no load. */
 export const loadOf = ({ loadKg }, loadUnit) =>
@@ -11,7 +11,7 @@ export const loadOf = ({ loadKg }, loadUnit) =>
 
 /** "38 reps at 45 kg" */
 export const resultText = (movement, score, loadUnit) =>
-  [amount(movement, score.value), loadOf(score, loadUnit)].filter(Boolean).join(' at ');
+  [scoreText(movement, score.value), loadOf(score, loadUnit)].filter(Boolean).join(' at ');
 
 export const targetText = (movement, target, loadUnit) =>
   resultText(movement, { value: target.targetValue, loadKg: target.recommendedLoadKg }, loadUnit);

@@ -1,6 +1,6 @@
 import {
-  amount,
-  counted,
+  scoreText,
+  countText,
   cycleName,
   daysBetween,
   entryFor,
@@ -15,8 +15,8 @@ import {
 /** "Q1 2027 · 78 days left" */
 export const cycleStatus = ({ cycle, today }) =>
   today < cycle.startDate
-    ? `Q${cycle.quarter} starts in ${counted(daysBetween(today, cycle.startDate), 'day')}`
-    : `${cycleName(cycle.id)} · ${counted(daysBetween(today, cycle.endDate), 'day')} left`;
+    ? `Q${cycle.quarter} starts in ${countText(daysBetween(today, cycle.startDate), 'day')}`
+    : `${cycleName(cycle.id)} · ${countText(daysBetween(today, cycle.endDate), 'day')} left`;
 
 /** The cycles that take a score now: this one in its week, then any with late entry. */
 export const openCycleIds = ({ cycle, today, lateEntries }) => [
@@ -36,4 +36,4 @@ export const ownGoal = ({ goals }, movementId) =>
   goals.find((goal) => goal.movementId === movementId)?.targetValue ?? null;
 
 export const nextRecordText = (scores, movement) =>
-  `${amount(movement, gapToNextRecord(scores, movement.id))} more than your latest sets a new PR.`;
+  `${scoreText(movement, gapToNextRecord(scores, movement.id))} more than your latest sets a new PR.`;

@@ -7,13 +7,13 @@ import { useState } from 'react';
  */
 export const useField = (savedText, read) => {
   const [typed, setTyped] = useState(null);
-  const [isChecked, setChecked] = useState(false);
+  const [checks, setChecks] = useState(0);
   const text = typed ?? savedText;
   const { value, problem } = read(text, typed !== null);
 
   const onChangeText = (newText) => {
     setTyped(newText);
-    setChecked(false);
+    setChecks(0);
   };
 
   return {
@@ -22,9 +22,9 @@ export const useField = (savedText, read) => {
     isChanged: text !== savedText,
     setText: onChangeText,
     reset: () => onChangeText(null),
-    input: { value: text, onChangeText, problem: isChecked ? problem : undefined },
+    input: { value: text, onChangeText, problem: checks > 0 ? problem : undefined, checks },
     check: () => {
-      setChecked(true);
+      setChecks(checks + 1);
       return !problem;
     },
   };

@@ -1,7 +1,7 @@
 import { useState } from 'react';
 import Button from '../../components/Button';
 import DetailScreen from '../../components/DetailScreen';
-import { useSession } from '../../context/SessionContext';
+import { useApi } from '../../data/api';
 import { useAction } from '../../utils/useAction';
 import { allValid } from '../../utils/useField';
 import AccountFailure from './AccountFailure';
@@ -12,7 +12,7 @@ import CodeEntry from './CodeEntry';
  * `children(submit, problems)` draws the fields; `problems` holds the server's, by field name.
  */
 const AccountForm = ({ title, summary, path, fields, body, extra, nextSteps, children }) => {
-  const { api } = useSession();
+  const api = useApi();
   const [challengeId, setChallengeId] = useState(null);
   const requestCode = async () => setChallengeId((await api.post(path, body)).challengeId);
   const send = useAction(requestCode);

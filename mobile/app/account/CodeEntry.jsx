@@ -5,14 +5,16 @@ import Button from '../../components/Button';
 import DetailScreen from '../../components/DetailScreen';
 import Notice from '../../components/Notice';
 import TextField from '../../components/TextField';
-import { useSession } from '../../context/SessionContext';
+import { useSignIn } from '../../context/SignInContext';
+import { useApi } from '../../data/api';
 import { useAction } from '../../utils/useAction';
 import { checkedBy, useField } from '../../utils/useField';
 import AccountFailure from './AccountFailure';
 
 /** The last step of a sign-up, sign-in or reset. `onResend` repeats the first step. */
 const CodeEntry = ({ eyebrow, challengeId, extra, onResend, onBack }) => {
-  const { api, signIn } = useSession();
+  const api = useApi();
+  const { signIn } = useSignIn();
   const code = useField('', checkedBy(checkCode));
   const [wasResent, setResent] = useState(false);
   // The system's Back returns to the form too, with all that was typed there.

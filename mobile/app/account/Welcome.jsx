@@ -7,10 +7,10 @@ import Ring from '../../components/Ring';
 import RiseIn from '../../components/RiseIn';
 import Screen from '../../components/Screen';
 import { space } from '../../constants/theme';
-import { useSession } from '../../context/SessionContext';
+import { useSignIn } from '../../context/SignInContext';
 
 const Welcome = ({ navigation }) => {
-  const { hasExpired } = useSession();
+  const { hasExpired } = useSignIn();
   const footer = (
     <>
       <Button label="Sign up" onPress={() => navigation.navigate('SignUp')} />

@@ -1,4 +1,4 @@
-import { counted, cycleName, fullDate } from '@fitness-benchmark-tracker/rules';
+import { countText, cycleName, fullDate } from '@fitness-benchmark-tracker/rules';
 import { useState } from 'react';
 import Button from '../../components/Button';
 import ConfirmDialog from '../../components/ConfirmDialog';
@@ -10,17 +10,17 @@ import IconButton from '../../components/IconButton';
 import ListRow from '../../components/ListRow';
 import Row from '../../components/Row';
 import WaitingPill from '../../components/WaitingPill';
-import { useMe } from '../../context/MeContext';
-import { useOutbox } from '../../context/OutboxContext';
-import { durationText, facts } from '../../utils/format';
+import { useMe } from '../../data/me';
+import { useOutbox } from '../../data/outbox';
+import { durationText, joinFacts } from '../../utils/format';
 import { useAction } from '../../utils/useAction';
 import SyncNotices from '../tabs/SyncNotices';
 import SessionForm from './SessionForm';
-import { useSessionHistory } from './useSessions';
+import { useSessionHistory } from '../../data/challenge';
 
 const ROWS_AT_A_TIME = 20;
 
-const describe = ({ date, minutes }) => facts(fullDate(date), durationText(minutes));
+const describe = ({ date, minutes }) => joinFacts(fullDate(date), durationText(minutes));
 
 const SessionRow = ({ session, onDelete }) => (
   <ListRow
@@ -64,7 +64,7 @@ const Challenge = () => {
 
   return (
     <DetailScreen
-      eyebrow={facts(cycleName(cycle.id), counted(cycleTotal, 'session'))}
+      eyebrow={joinFacts(cycleName(cycle.id), countText(cycleTotal, 'session'))}
       title="Challenge"
       summary="Every session counts, even two in one day."
       busy={showMore.busy}
@@ -90,7 +90,7 @@ const Challenge = () => {
           destructive
           icon="trash-can-outline"
           title="Delete this session?"
-          message={facts(doomed.type, describe(doomed))}
+          message={joinFacts(doomed.type, describe(doomed))}
           confirmLabel="Delete"
           onConfirm={remove.run}
           onCancel={() => setDoomed(null)}

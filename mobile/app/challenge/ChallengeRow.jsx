@@ -1,7 +1,7 @@
-import { counted } from '@fitness-benchmark-tracker/rules';
+import { countText } from '@fitness-benchmark-tracker/rules';
 import { useNavigation } from '@react-navigation/native';
 import ListRow from '../../components/ListRow';
-import { useCycleSessions } from './useSessions';
+import { useCycleSessions } from '../../data/challenge';
 
 const ChallengeRow = () => {
   const navigation = useNavigation();
@@ -10,7 +10,7 @@ const ChallengeRow = () => {
     <ListRow
       icon="fire"
       title="Challenge"
-      subtitle={`${counted(length, 'session')} this cycle`}
+      subtitle={`${countText(length, 'session')} this cycle`}
       onPress={() => navigation.navigate('Challenge')}
     />
   );

@@ -14,7 +14,7 @@ import FailureNotice from '../../components/FailureNotice';
 import NumberField from '../../components/NumberField';
 import PickerButton from '../../components/PickerButton';
 import Select from '../../components/Select';
-import { useOutbox } from '../../context/OutboxContext';
+import { useOutbox } from '../../data/outbox';
 import { phoneDate, useToday } from '../../context/TodayContext';
 import { haptics } from '../../services/haptics';
 import { useAction } from '../../utils/useAction';

@@ -1,6 +1,6 @@
 import {
   clampTo,
-  grouped,
+  withCommas,
   HABIT_LIMITS,
   habitFlip,
   HABITS,
@@ -22,8 +22,8 @@ import WaitingPill from '../../components/WaitingPill';
 import { HABIT_ICONS } from '../../constants/icons';
 import { phoneDate, useToday } from '../../context/TodayContext';
 import { haptics } from '../../services/haptics';
-import { useEditHabitDay, useHabitDays } from '../../utils/useHabitDays';
-import HealthReadouts from './HealthReadouts';
+import { useEditHabitDay, useHabitDays } from '../../data/habits';
+import HealthReadouts from '../health/HealthReadouts';
 
 // A component of its own, so that a tap redraws one row and not five.
 const HabitCheck = ({ id, name, isDone, onFlip }) => (
@@ -59,7 +59,7 @@ const Checklist = ({ label, day, onEdit }) => {
         <ConfirmDialog
           icon="water-minus"
           title="Untick hydration?"
-          message={`Your water drops from ${grouped(day.waterMl)} ml to ${grouped(habitFlip(day, 'hydration').waterMl)} ml.`}
+          message={`Your water drops from ${withCommas(day.waterMl)} ml to ${withCommas(habitFlip(day, 'hydration').waterMl)} ml.`}
           confirmLabel="Untick"
           onConfirm={() => flip('hydration')}
           onCancel={() => setAsking(false)}
@@ -73,11 +73,12 @@ const Water = ({ day, onEdit }) => {
   const add = (change) =>
     onEdit(({ waterMl }) => ({ waterMl: clampTo(HABIT_LIMITS.waterMl, waterMl + change) }));
   return (
-    <Card label="Water" aside={`Goal ${grouped(day.waterGoalMl)} ml`}>
+    <Card label="Water" aside={`Goal ${withCommas(day.waterGoalMl)} ml`}>
       <Row>
         <IconButton
           icon="minus"
           size={52}
+          repeats
           label={`Remove ${WATER_STEP_ML} ml`}
           disabled={day.waterMl === 0}
           onPress={() => add(-WATER_STEP_ML)}
@@ -89,12 +90,13 @@ const Water = ({ day, onEdit }) => {
             centered
             aria-live="polite"
           >
-            {`${grouped(day.waterMl)} ml`}
+            {`${withCommas(day.waterMl)} ml`}
           </AppText>
         </Fill>
         <IconButton
           icon="plus"
           size={52}
+          repeats
           label={`Add ${WATER_STEP_ML} ml`}
           onPress={() => add(WATER_STEP_ML)}
         />

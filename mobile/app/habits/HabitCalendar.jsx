@@ -1,8 +1,8 @@
 import { HABITS, isHabitDone } from '@fitness-benchmark-tracker/rules';
 import Card from '../../components/Card';
-import HeatMap from '../../components/HeatMap';
+import HeatMap from './HeatMap';
 import { useToday } from '../../context/TodayContext';
-import { useHabitDays } from '../../utils/useHabitDays';
+import { useHabitDays } from '../../data/habits';
 
 const HabitCalendar = ({ selected, onSelect }) => {
   const { days } = useHabitDays();

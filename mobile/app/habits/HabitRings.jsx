@@ -13,7 +13,7 @@ import Row from '../../components/Row';
 import { HABIT_ICONS } from '../../constants/icons';
 import { space } from '../../constants/theme';
 import { useToday } from '../../context/TodayContext';
-import { useHabitDays } from '../../utils/useHabitDays';
+import { useHabitDays } from '../../data/habits';
 
 const HabitRing = ({ id, name, count }) => (
   <View

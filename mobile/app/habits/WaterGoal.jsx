@@ -1,19 +1,19 @@
-import { addDays, grouped, HABIT_LIMITS, WATER_STEP_ML } from '@fitness-benchmark-tracker/rules';
+import { addDays, withCommas, HABIT_LIMITS, WATER_STEP_ML } from '@fitness-benchmark-tracker/rules';
 import BusyOverlay from '../../components/BusyOverlay';
 import Card from '../../components/Card';
 import FailureNotice from '../../components/FailureNotice';
 import Select from '../../components/Select';
-import { useMe } from '../../context/MeContext';
+import { useMe } from '../../data/me';
 import { phoneDate } from '../../context/TodayContext';
 import { useAction } from '../../utils/useAction';
-import { useEditHabitDay } from '../../utils/useHabitDays';
-import { useSaveSettings } from '../../utils/useSaveSettings';
+import { useEditHabitDay } from '../../data/habits';
+import { useSaveSettings } from '../../data/settings';
 
 const { min, max } = HABIT_LIMITS.waterGoalMl;
 const GOALS = Array.from(
   { length: (max - min) / WATER_STEP_ML + 1 },
   (_, index) => min + index * WATER_STEP_ML,
-).map((value) => ({ value, label: `${grouped(value)} ml` }));
+).map((value) => ({ value, label: `${withCommas(value)} ml` }));
 
 const WaterGoal = () => {
   const { settings } = useMe();
@@ -35,7 +35,7 @@ const WaterGoal = () => {
         label="Daily water goal"
         options={GOALS}
         value={settings.waterGoalMl}
-        placeholder={`${grouped(settings.waterGoalMl)} ml`}
+        placeholder={`${withCommas(settings.waterGoalMl)} ml`}
         onChange={change.run}
       />
       <FailureNotice error={change.error} />

@@ -9,13 +9,13 @@ import Loading from '../../components/Loading';
 import Row from '../../components/Row';
 import Segmented from '../../components/Segmented';
 import { DIVISION_CHOICES } from '../../constants/choices';
-import { useMe } from '../../context/MeContext';
-import { usePreferences } from '../../context/PreferencesContext';
+import { useMe } from '../../data/me';
+import { useLoadUnit } from '../../data/units';
 import { targetText } from '../../utils/format';
-import { useGuides } from '../../utils/useGuides';
+import { useGuides } from '../../data/program';
 
 const GuideText = ({ movement, content: { movements, guides, targets } }) => {
-  const { loadUnit } = usePreferences();
+  const loadUnit = useLoadUnit();
   const [division, setDivision] = useState(useMe().division ?? DIVISIONS[0].id);
   const { description, standards } = movements.find(({ id }) => id === movement.id);
   const target = entryFor(targets, movement.id, division);

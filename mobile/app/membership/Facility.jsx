@@ -2,7 +2,7 @@ import { useEffect, useRef, useState } from 'react';
 import Button from '../../components/Button';
 import DetailScreen from '../../components/DetailScreen';
 import EmptyState from '../../components/EmptyState';
-import { useMe } from '../../context/MeContext';
+import { useMe } from '../../data/me';
 import RequestForm from './RequestForm';
 
 const Facility = ({ navigation }) => {

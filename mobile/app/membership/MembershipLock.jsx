@@ -1,7 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import Button from '../../components/Button';
 import EmptyState from '../../components/EmptyState';
-import { useMe } from '../../context/MeContext';
+import { useMe } from '../../data/me';
 
 const noteFor = ({ user, facility }) =>
   ({

@@ -7,9 +7,9 @@ import Loading from '../../components/Loading';
 import Notice from '../../components/Notice';
 import Select from '../../components/Select';
 import TextField from '../../components/TextField';
-import { FACILITIES, ME } from '../../constants/queryKeys';
-import { useMe } from '../../context/MeContext';
-import { useSession } from '../../context/SessionContext';
+import { FACILITIES } from '../../data/membership';
+import { ME, useMe } from '../../data/me';
+import { useApi } from '../../data/api';
 import { useAction } from '../../utils/useAction';
 import { allValid, checkedBy, useField } from '../../utils/useField';
 
@@ -30,7 +30,7 @@ const asOptions = ({ facilities }) =>
   }));
 
 const RequestForm = ({ onSent }) => {
-  const { api } = useSession();
+  const api = useApi();
   const cache = useQueryClient();
   const { user } = useMe();
   const facilities = useQuery({

@@ -1,49 +1,56 @@
-import { isVerified } from '@fitness-benchmark-tracker/rules';
+import { isStaff, isVerified } from '@fitness-benchmark-tracker/rules';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
-import { useMe } from '../../context/MeContext';
-import Challenge from '../challenge/Challenge';
-import StepsAndSleep from '../habits/StepsAndSleep';
-import Guide from '../learn/Guide';
-import Division from '../membership/Division';
-import Facility from '../membership/Facility';
-import { useScheduledReminders } from '../profile/useScheduledReminders';
-import EditScore from '../scores/EditScore';
-import Goals from '../scores/Goals';
-import LogScore from '../scores/LogScore';
-import Movement from '../scores/Movement';
-import WeekSummary from '../scores/WeekSummary';
-import LateEntry from '../staff/LateEntry';
-import PendingMembers from '../staff/PendingMembers';
-import ProgramEditor from '../staff/ProgramEditor';
-import TargetEditor from '../staff/TargetEditor';
-import WeekEditor from '../staff/WeekEditor';
+import { useMe } from '../../data/me';
+import account from '../account/screens';
+import challenge from '../challenge/screens';
+import coachedClass from '../class/screens';
+import division from '../division/screens';
+import goals from '../goals/screens';
+import health from '../health/screens';
+import learn from '../learn/screens';
+import logging from '../logging/screens';
+import membership from '../membership/screens';
+import program from '../program/screens';
+import recap from '../recap/screens';
+import records from '../records/screens';
+import staff from '../staff/screens';
+import { useScheduledReminders } from '../reminders/useScheduledReminders';
 import Navigation, { NO_HEADER } from './Navigation';
 import Tabs from './Tabs';
 
 const Stack = createNativeStackNavigator();
 
-const FOR_EVERYONE = { Tabs, Facility, Guide };
-const FOR_VERIFIED = {
-  Division,
-  LogScore,
-  WeekSummary,
-  Movement,
-  EditScore,
-  Goals,
-  StepsAndSleep,
-  Challenge,
-};
-const FOR_STAFF = { PendingMembers, WeekEditor, LateEntry, ProgramEditor, TargetEditor };
+// Each flow lists its screens by who may open them: `everyone`, `verified` or `staff`.
+const FLOWS = [
+  account,
+  challenge,
+  coachedClass,
+  division,
+  goals,
+  health,
+  learn,
+  logging,
+  membership,
+  program,
+  recap,
+  records,
+  staff,
+];
+
+const screensFor = (user) =>
+  Object.assign(
+    { Tabs },
+    ...FLOWS.flatMap((flow) => [
+      flow.everyone,
+      isVerified(user) && flow.verified,
+      isStaff(user) && flow.staff,
+    ]),
+  );
 
 // A screen that leaves the list closes by itself, so losing a right never strands anyone on it.
 const MemberStack = () => {
-  const { user } = useMe();
+  const screens = screensFor(useMe().user);
   useScheduledReminders();
-  const screens = {
-    ...FOR_EVERYONE,
-    ...(isVerified(user) && FOR_VERIFIED),
-    ...(user.role === 'staff' && FOR_STAFF),
-  };
 
   return (
     <Navigation home="Tabs">

@@ -1,8 +1,9 @@
+import { isStaff } from '@fitness-benchmark-tracker/rules';
 import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
 import { useFocusEffect } from '@react-navigation/native';
 import { useCallback, useRef } from 'react';
 import TabBar from '../../components/TabBar';
-import { useMe } from '../../context/MeContext';
+import { useMe } from '../../data/me';
 import Benchmarks from '../tabs/Benchmarks';
 import Dashboard from '../tabs/Dashboard';
 import Habits from '../tabs/Habits';
@@ -15,7 +16,7 @@ const Tab = createBottomTabNavigator();
 
 // Staff are not asked for a division, since many never test.
 const nextStep = ({ user, division }) => {
-  if (user.role === 'staff') return null;
+  if (isStaff(user)) return null;
   if (user.membershipStatus === 'none') return 'Facility';
   return user.membershipStatus === 'verified' && !division ? 'Division' : null;
 };

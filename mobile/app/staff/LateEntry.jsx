@@ -4,8 +4,8 @@ import Button from '../../components/Button';
 import DetailScreen from '../../components/DetailScreen';
 import ListRow from '../../components/ListRow';
 import Select from '../../components/Select';
-import { useMe } from '../../context/MeContext';
-import { useSession } from '../../context/SessionContext';
+import { useMe } from '../../data/me';
+import { useApi } from '../../data/api';
 import { momentText } from '../../utils/format';
 import MemberList from './MemberList';
 import { useStaffAction } from './useStaffAction';
@@ -13,7 +13,7 @@ import { useStaffAction } from './useStaffAction';
 const QUARTERS_OFFERED = 8;
 
 const LateEntry = () => {
-  const { api } = useSession();
+  const api = useApi();
   const { facility, cycle, today } = useMe();
   const quarters = Array.from(
     { length: QUARTERS_OFFERED },

@@ -1,4 +1,4 @@
-import { counted } from '@fitness-benchmark-tracker/rules';
+import { countText } from '@fitness-benchmark-tracker/rules';
 import { keepPreviousData, useQuery } from '@tanstack/react-query';
 import { useEffect, useState } from 'react';
 import AppText from '../../components/AppText';
@@ -7,8 +7,8 @@ import FailureNotice from '../../components/FailureNotice';
 import Group from '../../components/Group';
 import Loading from '../../components/Loading';
 import TextField from '../../components/TextField';
-import { STAFF_MEMBERS } from '../../constants/queryKeys';
-import { useSession } from '../../context/SessionContext';
+import { STAFF_MEMBERS } from '../../data/members';
+import { useApi } from '../../data/api';
 
 const SHOWN = 30;
 const TYPING_PAUSE_MS = 200;
@@ -24,7 +24,7 @@ const useSettled = (text) => {
 
 /** The facility's members of one `status`, with a search box. `children` draws a member. */
 const MemberList = ({ status, empty, children }) => {
-  const { api } = useSession();
+  const api = useApi();
   const [typed, setTyped] = useState('');
   const q = useSettled(typed);
   const query = useQuery({
@@ -57,7 +57,7 @@ const MemberList = ({ status, empty, children }) => {
         />
       )}
       {total > 0 && (
-        <Group label="Members" count={counted(total, 'member')}>
+        <Group label="Members" count={countText(total, 'member')}>
           {members.map(children)}
         </Group>
       )}

@@ -6,9 +6,9 @@ import DetailScreen from '../../components/DetailScreen';
 import Pill from '../../components/Pill';
 import Row from '../../components/Row';
 import Segmented from '../../components/Segmented';
-import { useMe } from '../../context/MeContext';
-import { useSession } from '../../context/SessionContext';
-import { facts } from '../../utils/format';
+import { useMe } from '../../data/me';
+import { useApi } from '../../data/api';
+import { joinFacts } from '../../utils/format';
 import MemberList from './MemberList';
 import { useStaffAction } from './useStaffAction';
 
@@ -29,7 +29,7 @@ const MemberCard = ({ member, onDecide }) => (
     <AppText kind="headline">{member.email}</AppText>
     <Row wraps>
       <AppText kind="note" tone="secondary">
-        {facts(member.membershipNumber, member.phone)}
+        {joinFacts(member.membershipNumber, member.phone)}
       </AppText>
       {member.repeatedNumber && <Pill icon="alert" tone="warning" label="Number already in use" />}
     </Row>
@@ -52,7 +52,7 @@ const MemberCard = ({ member, onDecide }) => (
 );
 
 const PendingMembers = () => {
-  const { api } = useSession();
+  const api = useApi();
   const { facility } = useMe();
   const [status, setStatus] = useState('pending');
   const decide = useStaffAction(async (member, decision) => {

@@ -1,7 +1,7 @@
 import { useState } from 'react';
 import FailureNotice from '../../components/FailureNotice';
 import Notice from '../../components/Notice';
-import { useRefresh } from '../../context/MeContext';
+import { useRefresh } from '../../data/me';
 import { haptics } from '../../services/haptics';
 import { useAction } from '../../utils/useAction';
 

@@ -1,12 +1,12 @@
 import RiseIn from '../../components/RiseIn';
-import { useMe } from '../../context/MeContext';
+import { useMe } from '../../data/me';
 import { cycleStatus } from '../../utils/program';
 import ChallengeRow from '../challenge/ChallengeRow';
 import DayCards from '../habits/DayCards';
 import HabitRings from '../habits/HabitRings';
-import MovementRings from '../scores/MovementRings';
-import NewRecords from '../scores/NewRecords';
-import WeekCards from '../scores/WeekCards';
+import MovementRings from '../records/MovementRings';
+import NewRecords from '../records/NewRecords';
+import WeekCards from '../logging/WeekCards';
 import TabScreen from './TabScreen';
 
 const BLOCKS = [WeekCards, MovementRings, HabitRings, DayCards, ChallengeRow];

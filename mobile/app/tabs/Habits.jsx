@@ -22,6 +22,7 @@ const Habits = () => {
       <HabitCalendar selected={date} onSelect={show} />
       <Row>
         <IconButton
+          repeats
           icon="chevron-left"
           label="Previous day"
           disabled={date <= addDays(today, 1 - HABIT_RING_DAYS)}
@@ -33,6 +34,7 @@ const Habits = () => {
           </AppText>
         </Fill>
         <IconButton
+          repeats
           icon="chevron-right"
           label="Next day"
           disabled={date >= today}

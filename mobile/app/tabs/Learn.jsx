@@ -4,7 +4,7 @@ import Group from '../../components/Group';
 import ListRow from '../../components/ListRow';
 import RiseIn from '../../components/RiseIn';
 import { MOVEMENT_ICONS } from '../../constants/icons';
-import { useGuides } from '../../utils/useGuides';
+import { useGuides } from '../../data/program';
 import TabScreen from './TabScreen';
 
 const Learn = ({ navigation }) => {

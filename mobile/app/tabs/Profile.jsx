@@ -4,12 +4,12 @@ import Group from '../../components/Group';
 import ListRow from '../../components/ListRow';
 import Segmented from '../../components/Segmented';
 import { UNIT_CHOICES } from '../../constants/choices';
-import { useMe } from '../../context/MeContext';
+import { useMe } from '../../data/me';
 import { usePreferences } from '../../context/PreferencesContext';
-import { facts } from '../../utils/format';
-import AccountActions from '../profile/AccountActions';
-import HealthSetting from '../profile/HealthSetting';
-import Reminders from '../profile/Reminders';
+import { joinFacts } from '../../utils/format';
+import AccountActions from '../account/AccountActions';
+import HealthSetting from '../health/HealthSetting';
+import Reminders from '../reminders/Reminders';
 import TabScreen from './TabScreen';
 
 const STATUS_NAMES = {
@@ -57,7 +57,7 @@ const Profile = ({ navigation }) => {
         <ListRow
           icon="map-marker"
           title={facility?.name ?? 'Choose your gym'}
-          subtitle={facts(
+          subtitle={joinFacts(
             isStaff ? 'Staff' : STATUS_NAMES[user.membershipStatus],
             user.membershipNumber,
           )}

@@ -1,7 +1,7 @@
-import { counted } from '@fitness-benchmark-tracker/rules';
+import { countText } from '@fitness-benchmark-tracker/rules';
 import Notice from '../../components/Notice';
-import { useMeQuery } from '../../context/MeContext';
-import { useOutbox, useOutboxState } from '../../context/OutboxContext';
+import { useMeQuery } from '../../data/me';
+import { useOutbox, useOutboxState } from '../../data/outbox';
 
 const OfflineNotice = () => {
   const { error } = useMeQuery();
@@ -23,7 +23,7 @@ const RefusedNotice = () => {
   return (
     <Notice
       tone="danger"
-      title={`${counted(refused.length, 'change')} refused`}
+      title={`${countText(refused.length, 'change')} refused`}
       message={[...new Set(refused.map(({ reason }) => reason))].join(' ')}
       actions={[
         { label: 'Try again', onPress: outbox.retryRefused },

@@ -1,0 +1,3 @@
+import Challenge from './Challenge';
+
+export default { verified: { Challenge } };

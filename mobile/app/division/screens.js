@@ -1,0 +1,3 @@
+import Division from './Division';
+
+export default { verified: { Division } };

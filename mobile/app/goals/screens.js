@@ -1,0 +1,3 @@
+import Goals from './Goals';
+
+export default { verified: { Goals } };

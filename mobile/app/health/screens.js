@@ -1,0 +1,3 @@
+import StepsAndSleep from './StepsAndSleep';
+
+export default { verified: { StepsAndSleep } };

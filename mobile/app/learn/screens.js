@@ -1,0 +1,3 @@
+import Guide from './Guide';
+
+export default { everyone: { Guide } };

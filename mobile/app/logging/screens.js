@@ -1,0 +1,4 @@
+import EditScore from './EditScore';
+import LogScore from './LogScore';
+
+export default { verified: { LogScore, EditScore } };

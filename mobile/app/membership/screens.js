@@ -1,0 +1,3 @@
+import Facility from './Facility';
+
+export default { everyone: { Facility } };

@@ -1,0 +1,3 @@
+import WeekSummary from './WeekSummary';
+
+export default { verified: { WeekSummary } };

@@ -1,0 +1,3 @@
+import Movement from './Movement';
+
+export default { verified: { Movement } };

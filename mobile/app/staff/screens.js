@@ -1,0 +1,4 @@
+import LateEntry from './LateEntry';
+import PendingMembers from './PendingMembers';
+
+export default { staff: { PendingMembers, LateEntry } };

@@ -1,0 +1,62 @@
+import { isVerified, MINUTE_MS } from '@fitness-benchmark-tracker/rules';
+import { useQuery, useQueryClient } from '@tanstack/react-query';
+import { createContext, use, useCallback, useEffect } from 'react';
+import { onWakeUp } from '../services/wakeUps';
+import { broughtForward } from '../utils/broughtForward';
+import { useReader } from './api';
+import { amendCache, askAgain, STORED } from './cache';
+import { phoneDate, useToday } from '../context/TodayContext';
+
+export const ME = ['me'];
+
+const WAITING_MS = 5000;
+const REFRESH_MS = 5 * MINUTE_MS;
+
+const MeContext = createContext(null);
+
+/** A view of the one `GET /me` answer. It re-renders only when what `select` picks changes. */
+export const useMeQuery = (options) => {
+  const api = useReader();
+  return useQuery({
+    queryKey: ME,
+    queryFn: async () => ({ ...(await api.get('me')), fetchedOn: phoneDate() }),
+    meta: STORED,
+    refetchOnMount: false,
+    ...options,
+  });
+};
+
+/** Writes a confirmed change into the cached answer. `amend(me)` gives the fields to replace. */
+export const amendMe = (cache, amend) => amendCache(cache, ME, amend);
+
+/** The server's answer as of now, which the cache keeps too. */
+export const freshMe = (cache) => askAgain(cache, ME);
+
+/** Asks again for whatever is on screen. */
+export const useRefresh = () => {
+  const cache = useQueryClient();
+  return useCallback(() => cache.invalidateQueries(), [cache]);
+};
+
+// These two change at every tap, and have hooks of their own.
+const withoutDailyRecords = ({ habitDays, cycleSessions, ...me }) => me;
+
+// Someone who waits for a coach, the operator or the server should not have to ask again.
+const refetchInterval = ({ state: { data, error } }) =>
+  error || (data && !isVerified(data.user)) ? WAITING_MS : REFRESH_MS;
+
+/** Draws `fallback` only when there is no copy from an earlier launch. */
+export const MeProvider = ({ fallback, children }) => {
+  const { data: me } = useMeQuery({ select: withoutDailyRecords, refetchInterval });
+  const refresh = useRefresh();
+  const today = useToday();
+
+  useEffect(() => {
+    refresh();
+    return onWakeUp(refresh);
+  }, [refresh, today]);
+
+  return me ? <MeContext value={broughtForward(me, today)}>{children}</MeContext> : fallback;
+};
+
+export const useMe = () => use(MeContext);

@@ -1,0 +1,3 @@
+import { usePreferences } from '../context/PreferencesContext';
+
+export const useLoadUnit = () => usePreferences().loadUnit;
