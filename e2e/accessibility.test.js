@@ -2,7 +2,7 @@ import assert from 'node:assert/strict';
 import axe from 'axe-core';
 import { findClippedText } from './support/clipping.js';
 import { scene } from './support/scene.js';
-import { takeTour, TOURS } from './support/tour.js';
+import { showIn, takeTour, TOURS } from './support/tour.js';
 
 const SMALLEST_PHONE = { width: 320, height: 640 };
 
@@ -31,32 +31,23 @@ const clippedAtBothSizes = async (page) => {
   return [...usual, ...doubled.map((text) => `at 200%: ${text}`)];
 };
 
-const CHECKS = [
-  {
-    title: 'axe finds no serious fault in the dark theme',
-    find: seriousFaults,
-    phone: { colorScheme: 'dark' },
-  },
-  {
-    title: 'axe finds no serious fault in the light theme',
-    find: seriousFaults,
-    phone: { colorScheme: 'light' },
-  },
-  {
-    title: 'nothing clips at 320 wide, with text at 100% and 200%',
-    find: clippedAtBothSizes,
-    phone: { viewport: SMALLEST_PHONE },
-  },
-];
+const inBothThemes = async (page) => {
+  const dark = await seriousFaults(page);
+  await showIn(page, 'light');
+  const light = await seriousFaults(page);
+  await showIn(page, 'dark');
+  return [...dark, ...light.map((fault) => `light: ${fault}`)];
+};
 
-for (const [name, tour] of Object.entries(TOURS)) {
-  for (const { title, find, phone } of CHECKS) {
-    scene(`${name}: ${title}`, async ({ gym, open }) => {
-      const faults = [];
-      await takeTour(tour, { gym, open: (email) => open(email, phone) }, async (page, screen) => {
-        faults.push(...(await find(page)).map((fault) => `${screen}: ${fault}`));
-      });
-      assert.deepEqual(faults, []);
+for (const tour of TOURS) {
+  const title = `${tour.name}: axe passes, dark and light, and nothing clips at 320 wide or 200%`;
+  scene(title, async ({ gym, open }) => {
+    const faults = [];
+    const openSmall = (email, options) => open(email, { ...options, viewport: SMALLEST_PHONE });
+    await takeTour(tour, { gym, open: openSmall }, async (page, screen) => {
+      const found = [...(await inBothThemes(page)), ...(await clippedAtBothSizes(page))];
+      faults.push(...found.map((fault) => `${screen}: ${fault}`));
     });
-  }
+    assert.deepEqual(faults, []);
+  });
 }

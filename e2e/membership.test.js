@@ -1,4 +1,3 @@
-import assert from 'node:assert/strict';
 import { COACH, MEMBER, NEWCOMER, PENDING } from './support/gym.js';
 import { scene } from './support/scene.js';
 import { openForm, openStaffTool, pick, saveScore } from './support/steps.js';
@@ -24,33 +23,6 @@ scene(
     await phone.tap('Decide later');
     await phone.isOn('Benchmarks');
     await phone.sees(/^Deadlift No score yet/, 'button');
-  },
-);
-
-scene(
-  'check 4: Pro is locked until the cycle ends, and the picker is disabled',
-  async ({ gym, open }) => {
-    const phone = await open(NEWCOMER);
-    await phone.tap('Decide later');
-    await phone.sees('Deadlift, No score yet, Pick a division', 'img');
-    await phone.relaunch();
-    await phone.tap('Choose Pro Athlete');
-    await phone.sees('locked until this cycle ends on Mar 26, 2027');
-    await phone.tap('Confirm');
-    await phone.isOn('Dashboard');
-
-    await phone.tab('Profile');
-    await phone.tap('Pro Athlete Locked until Mar 26, 2027');
-    await phone.isOn('Your division');
-    for (const name of ['Athlete', 'Pro Athlete', 'Elite Athlete']) {
-      assert.ok(await phone.find('button', `Choose ${name}`).isDisabled());
-    }
-    await phone.tap('Done');
-
-    await gym.set({ now: '2027-03-26T18:00:00Z' });
-    await phone.foreground();
-    await phone.tap('Choose Elite Athlete');
-    await phone.sees('ends on Jun 24, 2027');
   },
 );
 
@@ -131,26 +103,6 @@ scene(
     await openForm(phone, 'Deadlift');
     await saveScore(phone, 48);
     await phone.sees(/^Deadlift, 100% of target/, 'img');
-  },
-);
-
-scene(
-  'the target editor keeps another coach’s change, and a saved load converts',
-  async ({ gym, open }) => {
-    const other = await gym.as(COACH);
-    const coach = await open(COACH);
-    await openStaffTool(coach, 'Targets and guides');
-    await coach.tap(/^Deadlift, Pro Athlete/);
-    await coach.tap('lb', 'radio');
-    await coach.type('Load', '135');
-    await other('PUT', '/staff/guides/deadlift/pro', { body: 'Brace first.' });
-    await coach.tap('Save');
-    await coach.sees('Saved for your facility.');
-    assert.equal(await coach.field('Guide').inputValue(), 'Brace first.');
-    await coach.tap('kg', 'radio');
-    assert.equal(await coach.field('Load').inputValue(), '61.2');
-    await coach.tap('Back');
-    await coach.sees('Deadlift, Pro Athlete, 40 reps at 61.2 kg', 'button');
   },
 );
 

@@ -1,4 +1,5 @@
-// Remakes the README's screenshots. With `--all FOLDER` it saves every screen, dark and light, there.
+// Remakes the README's screenshots. With `--all FOLDER` it saves every screen, dark and light, there;
+// tours named after that are the only ones taken.
 import { join } from 'node:path';
 import { parseArgs } from 'node:util';
 import { launchBrowser } from '../scripts/browser.js';
@@ -6,7 +7,7 @@ import { ROOT } from '../scripts/tools.js';
 import { ensureWebBuild } from '../scripts/webBuild.js';
 import { startGym } from './support/gym.js';
 import { openPhone } from './support/phone.js';
-import { takeTour, TOURS } from './support/tour.js';
+import { showIn, takeTour, TOURS } from './support/tour.js';
 
 const IN_README = [
   'dashboard-dark',
@@ -15,27 +16,32 @@ const IN_README = [
   'movement-light',
   'habits-light',
 ];
-const SETTLE_MS = 400;
+const SETTLE_MS = 200;
 
-const { all } = parseArgs({ options: { all: { type: 'string' } } }).values;
-const folder = all ?? join(ROOT, 'docs', 'screenshots');
+const { values, positionals: tourNames } = parseArgs({
+  options: { all: { type: 'string' } },
+  allowPositionals: true,
+});
+const folder = values.all ?? join(ROOT, 'docs', 'screenshots');
 
-const shootTour = async (browser, tour, colorScheme) => {
-  const gym = await startGym();
-  const open = (email) => openPhone(browser, gym, { email, colorScheme, deviceScaleFactor: 2 });
-  await takeTour(tour, { gym, open }, async (page, screen) => {
+const shoot = async (page, screen) => {
+  for (const colorScheme of ['light', 'dark']) {
     const name = `${screen}-${colorScheme}`;
-    if (!all && !IN_README.includes(name)) return;
+    await showIn(page, colorScheme);
+    if (!values.all && !IN_README.includes(name)) continue;
     await page.waitForTimeout(SETTLE_MS);
     await page.screenshot({ path: join(folder, `${name}.png`) });
-  });
-  await gym.close();
+  }
 };
 
 ensureWebBuild();
 const browser = await launchBrowser();
-for (const tour of Object.values(TOURS)) {
-  await Promise.all(['dark', 'light'].map((colorScheme) => shootTour(browser, tour, colorScheme)));
+for (const tour of TOURS.filter(({ name }) => tourNames.length === 0 || tourNames.includes(name))) {
+  const gym = await startGym();
+  const open = (email, options) =>
+    openPhone(browser, gym, { email, deviceScaleFactor: 2, ...options });
+  await takeTour(tour, { gym, open }, shoot);
+  await gym.close();
 }
 await browser.close();
 console.log(`Saved in ${folder}`);

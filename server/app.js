@@ -12,6 +12,8 @@ import { WEB_BUILD_FOLDER, webApp } from './http/webApp.js';
 import { membershipRoutes } from './membership/routes.js';
 import { keepHeapSmall } from './memory.js';
 import { programRoutes } from './program/routes.js';
+import { quarterRoutes } from './quarters/routes.js';
+import { exportRoutes } from './exports/routes.js';
 import { scoreRoutes } from './scores/routes.js';
 import { sessionRoutes } from './sessions/routes.js';
 import { settingsRoutes } from './settings/routes.js';
@@ -40,6 +42,8 @@ const ROUTES = [
   goalRoutes,
   habitRoutes,
   sessionRoutes,
+  quarterRoutes,
+  exportRoutes,
   staffRoutes,
 ];
 

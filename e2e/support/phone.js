@@ -1,5 +1,5 @@
 // Where the web build keeps its sign-in.
-const SESSION_KEY = 'session';
+const SIGN_IN_KEY = 'session';
 
 const PHONE = {
   viewport: { width: 390, height: 844 },
@@ -11,19 +11,36 @@ const PHONE = {
 // Chromium logs each refused or dropped request, and Paper's input asks the web for a native driver.
 const NOT_OURS = /^(Failed to load resource|Animated: `useNativeDriver`)/;
 
+// Runs in the page. A driver clicks faster than any person, and more unevenly on a busy machine,
+// so each click is stamped a second after the last, or `nextTapAfterMs` after it.
+const stampClicks = () => {
+  let at = 0;
+  const stamp = (event) => {
+    at += window.nextTapAfterMs ?? 1000;
+    window.nextTapAfterMs = undefined;
+    Object.defineProperty(event, 'timeStamp', { value: at });
+  };
+  window.addEventListener('click', stamp, { capture: true });
+};
+
+// A pattern's spaces also match those that keep a date or a load on one line.
+const withAnySpace = (words) =>
+  words instanceof RegExp ? new RegExp(words.source.replaceAll(' ', '\\s'), words.flags) : words;
+
 /**
  * One phone: a browser context of its own. With `email` it starts signed in. It counts taps, lists
  * API calls, and collects in `faults` any console complaint or request to another host.
  */
 export const openPhone = async (browser, gym, { email, onRealClock, ...options } = {}) => {
-  const session = email && [{ name: SESSION_KEY, value: JSON.stringify(await gym.signIn(email)) }];
+  const signIn = email && [{ name: SIGN_IN_KEY, value: JSON.stringify(await gym.signIn(email)) }];
   const context = await browser.newContext({
     ...PHONE,
-    storageState: session && { cookies: [], origins: [{ origin: gym.url, localStorage: session }] },
+    storageState: signIn && { cookies: [], origins: [{ origin: gym.url, localStorage: signIn }] },
     ...options,
   });
   context.setDefaultTimeout(20_000);
   if (!onRealClock) await context.clock.install({ time: gym.clock() });
+  await context.addInitScript(stampClicks);
   const page = await context.newPage();
 
   const faults = [];
@@ -40,7 +57,7 @@ export const openPhone = async (browser, gym, { email, onRealClock, ...options }
   });
 
   const find = (role, name) => page.getByRole(role, { name, exact: typeof name === 'string' });
-  const text = (words) => page.getByText(words).filter({ visible: true }).first();
+  const text = (words) => page.getByText(withAnySpace(words)).filter({ visible: true }).first();
 
   const phone = {
     page,
@@ -52,6 +69,17 @@ export const openPhone = async (browser, gym, { email, onRealClock, ...options }
     tap: async (name, role = 'button') => {
       phone.taps += 1;
       await find(role, name).last().click();
+    },
+    /** Two taps on one spot, 390 ms apart. The second meets whatever the first has put there. */
+    doubleTap: async (name, role = 'button') => {
+      const control = find(role, name).last();
+      await control.click({ trial: true });
+      const { x, y, width, height } = await control.boundingBox();
+      const tapThere = () => page.mouse.click(x + width / 2, y + height / 2);
+      await tapThere();
+      await page.waitForTimeout(390);
+      await page.evaluate(() => (window.nextTapAfterMs = 390));
+      await tapThere();
     },
     tab: (name) => phone.tap(name, 'tab'),
     field: (name) =>

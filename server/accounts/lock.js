@@ -1,4 +1,4 @@
-import { counted, MINUTE_MS } from '#rules';
+import { countText, MINUTE_MS } from '#rules';
 import { refuse } from '../http/refuse.js';
 import { addToCounter, counterKey } from './counters.js';
 
@@ -9,7 +9,7 @@ const LOCK_MS = 15 * MINUTE_MS;
 export const lockKey = ({ userId, phone }) => counterKey('lock', userId ?? phone);
 
 export const refuseUntil = (lockedUntil, now, cause = 'Too many attempts.') => {
-  const wait = counted(Math.ceil((Date.parse(lockedUntil) - now) / MINUTE_MS), 'minute');
+  const wait = countText(Math.ceil((Date.parse(lockedUntil) - now) / MINUTE_MS), 'minute');
   refuse('too_many_attempts', { reason: `${cause} Wait ${wait}, then try again.`, lockedUntil });
 };
 

@@ -1,5 +1,6 @@
 import { existsSync } from 'node:fs';
 import { isPostgresUrl, openDatabase } from '../database/open.js';
+import { readSetting } from './settings.js';
 
 /** Safe to print: a PostgreSQL address holds a password. */
 export const databaseLabel = (url) => (isPostgresUrl(url) ? 'PostgreSQL' : url);
@@ -15,3 +16,14 @@ export const connect = (url) =>
     // A host with several addresses fails with a code and no message.
     throw new Error(`Cannot use DATABASE_URL (${databaseLabel(url)}): ${message || code}`);
   });
+
+export const withDatabase = async (work, { mayCreate = false } = {}) => {
+  const url = readSetting('DATABASE_URL');
+  if (!mayCreate) refuseIfAbsent(url);
+  const db = await connect(url);
+  try {
+    return await work(db, url);
+  } finally {
+    await db.destroy();
+  }
+};

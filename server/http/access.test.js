@@ -4,53 +4,12 @@ import { callerOf } from '../testing/caller.js';
 import { callRoute } from '../testing/callRoute.js';
 import { accepted, atOnce, openGym, refused, tally } from '../testing/gym.js';
 import { registeredRoutes } from '../testing/routes.js';
-import { sampleCalls } from '../testing/sampleCalls.js';
-
-// What a stranger, a pending member, another member and another facility's coach each get when
-// they call a route about one member's records. A new route needs a line here.
-const ANYONE = ['ok', 'ok', 'ok', 'ok'];
-const SIGNED_IN = ['signed_out', 'ok', 'ok', 'ok'];
-const VERIFIED = ['signed_out', 'not_verified', 'ok', 'ok'];
-const OWNER = ['signed_out', 'not_verified', 'not_found', 'not_found'];
-const STAFF = ['signed_out', 'not_staff', 'not_staff', 'ok'];
-const OWNERS_STAFF = ['signed_out', 'not_staff', 'not_staff', 'not_found'];
-
-const OUTCOMES = {
-  'GET /health': ANYONE,
-  'POST /auth/signup': ANYONE,
-  'POST /auth/signin': ANYONE,
-  'POST /auth/reset': ANYONE,
-  'POST /auth/verify-code': ['ok', 'expired_code', 'expired_code', 'expired_code'],
-  'POST /auth/signout': SIGNED_IN,
-  'GET /me': SIGNED_IN,
-  'DELETE /me': SIGNED_IN,
-  'PATCH /settings': SIGNED_IN,
-  'GET /facilities': SIGNED_IN,
-  'GET /guides': SIGNED_IN,
-  'POST /membership-requests': ['signed_out', 'ok', 'ok', 'staff_facility'],
-  'POST /division-choice': VERIFIED,
-  'GET /scores': VERIFIED,
-  'POST /scores': VERIFIED,
-  'PATCH /scores/:id': OWNER,
-  'GET /scores/:id/revisions': OWNER,
-  'PUT /goals/:movementId': VERIFIED,
-  'GET /habit-days': VERIFIED,
-  'PUT /habit-days/:date': VERIFIED,
-  'GET /challenge-sessions': VERIFIED,
-  'POST /challenge-sessions': VERIFIED,
-  'DELETE /challenge-sessions/:id': OWNER,
-  'GET /staff/members': STAFF,
-  'PATCH /staff/members/:id': OWNERS_STAFF,
-  'POST /staff/late-entries': OWNERS_STAFF,
-  'PUT /staff/benchmark-weeks/:cycleId': STAFF,
-  'PUT /staff/targets/:movementId/:division': STAFF,
-  'PUT /staff/guides/:movementId/:division': STAFF,
-};
+import { sampleCalls, SAMPLES } from '../testing/sampleCalls.js';
 
 const routes = await registeredRoutes();
 
-test('every registered route has a line in the table of outcomes', () => {
-  assert.deepEqual(routes.map(({ name }) => name).sort(), Object.keys(OUTCOMES).sort());
+test('every registered route has a sample', () => {
+  assert.deepEqual(routes.map(({ name }) => name).sort(), Object.keys(SAMPLES).sort());
 });
 
 test("no outsider reads or changes a member's records through any route", async (t) => {
@@ -72,7 +31,7 @@ test("no outsider reads or changes a member's records through any route", async 
       for (const outsider of outsiders) bodies.push((await callRoute(outsider, route, call)).body);
       assert.deepEqual(
         bodies.map(({ code }) => code ?? 'ok'),
-        OUTCOMES[route.name],
+        SAMPLES[route.name].outsiders,
       );
       // The right code is the owner's own proof, and resets their password.
       if (route.name === 'POST /auth/verify-code') return;

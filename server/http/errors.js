@@ -18,11 +18,14 @@ const STATUS_BY_CODE = {
   phone_in_use: 409,
   score_exists: 409,
   division_locked: 409,
+  out_of_date: 409,
+  limit_reached: 409,
   too_large: 413,
   too_many_attempts: 429,
   rate_limited: 429,
   server_error: 500,
   text_failed: 503,
+  unavailable: 503,
 };
 
 export const statusOf = (code) => STATUS_BY_CODE[code] ?? 400;

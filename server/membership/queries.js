@@ -1,7 +1,5 @@
-import { randomUUID } from 'node:crypto';
 import { updateUser, userById } from '../accounts/users.js';
-import { atomically, insertIfAbsent } from '../database/conflicts.js';
-import { instant } from '../time.js';
+import { atomically } from '../database/conflicts.js';
 
 export const activeFacilities = (db) =>
   db.selectFrom('facilities').selectAll().where('active', '=', true).orderBy('name').execute();
@@ -21,20 +19,3 @@ export const requestMembership = (db, userId, { facilityId, membershipNumber }) 
       await trx.deleteFrom('lateEntries').where('userId', '=', userId).execute();
     }
   });
-
-export const divisionInCycle = async (db, userId, cycleId) => {
-  const choice = await db
-    .selectFrom('divisionChoices')
-    .select('division')
-    .where('userId', '=', userId)
-    .where('cycleId', '=', cycleId)
-    .executeTakeFirst();
-  return choice?.division ?? null;
-};
-
-/** The first choice of a cycle stands. Returns the division that is now locked. */
-export const lockDivision = async (db, { userId, cycleId, division }, now) => {
-  const choice = { id: randomUUID(), userId, cycleId, division, lockedAt: instant(now) };
-  await insertIfAbsent(db, 'divisionChoices', choice);
-  return divisionInCycle(db, userId, cycleId);
-};

@@ -1,12 +1,11 @@
-import { checkFilled, divisionName, fullDate, MEMBERSHIP_NUMBER_LENGTH, searchFor } from '#rules';
-import { enforce, found, refuse } from '../http/refuse.js';
-import { answers, division, listOf, object, text, uuid } from '../http/schemas.js';
-import { currentCycle } from '../program/calendar.js';
-import { activeFacilities, facilityById, lockDivision, requestMembership } from './queries.js';
+import { checkFilled, MEMBERSHIP_NUMBER_LENGTH, searchFor } from '#rules';
+import { enforce, refuse } from '../http/refuse.js';
+import { answers, listOf, object, text, uuid } from '../http/schemas.js';
+import { activeFacilities, facilityById, requestMembership } from './queries.js';
 import { facility } from './schemas.js';
 
 export const membershipRoutes = async (app) => {
-  const { db, clock } = app;
+  const { db } = app;
 
   app.get(
     '/facilities',
@@ -48,28 +47,6 @@ export const membershipRoutes = async (app) => {
         membershipNumber: body.membershipNumber.trim(),
       });
       return {};
-    },
-  );
-
-  app.post(
-    '/division-choice',
-    {
-      schema: {
-        summary: 'Lock a division for this cycle',
-        body: object({ division }),
-        response: answers({ division }),
-      },
-    },
-    async ({ member, body }) => {
-      const now = clock();
-      const cycle = currentCycle(member, now);
-      const choice = { userId: member.id, cycleId: cycle.id, ...body };
-      const locked = found(await lockDivision(db, choice, now));
-      if (locked !== body.division) {
-        const reason = `${divisionName(locked)} is locked until ${fullDate(cycle.endDate)}.`;
-        refuse('division_locked', { reason });
-      }
-      return { division: locked };
     },
   );
 };

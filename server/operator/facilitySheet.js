@@ -1,4 +1,4 @@
-import { counted } from '#rules';
+import { countText } from '#rules';
 import { csvRows, DELIMITERS } from './csvRows.js';
 import { facilityKey } from './facilities.js';
 import { columnHeaded, COLUMNS } from './facilityColumns.js';
@@ -14,7 +14,7 @@ const missingFrom = ({ cells }) => {
 
 const refuseSheet = (faults) => {
   const hidden = faults.length - FAULTS_SHOWN;
-  const rest = hidden > 0 ? [`…and ${counted(hidden, 'more fault')}.`] : [];
+  const rest = hidden > 0 ? [`…and ${countText(hidden, 'more fault')}.`] : [];
   throw new Error(['Nothing was imported.', ...faults.slice(0, FAULTS_SHOWN), ...rest].join('\n'));
 };
 

@@ -1,5 +1,5 @@
 import { staffMemberRoutes } from './memberRoutes.js';
-import { staffProgramRoutes } from './programRoutes.js';
+import { staffProgramRoutes } from '../program/staffRoutes.js';
 
 /** Every route here is for staff, and takes its facility from the caller, never from the request. */
 export const staffRoutes = async (app) => {

@@ -19,9 +19,9 @@ import {
   orNull,
   text,
 } from '../http/schemas.js';
-import { moveBenchmarkWeek, namedCycle } from '../program/calendar.js';
-import { overrideGuide, overrideTarget } from '../program/content.js';
-import { cycle, guide, target } from '../program/schemas.js';
+import { moveBenchmarkWeek, namedCycle } from './calendar.js';
+import { overrideGuide, overrideTarget } from './content.js';
+import { cycle, guide, target } from './schemas.js';
 import { instant } from '../time.js';
 
 const entryParams = object({ movementId, division });

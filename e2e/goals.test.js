@@ -1,0 +1,19 @@
+import { MEMBER } from './support/gym.js';
+import { scene } from './support/scene.js';
+
+scene('check 12: a deadlift goal of 45 with a PR of 38 leaves 7 reps to go', async ({ open }) => {
+  const phone = await open(MEMBER);
+  await phone.tab('Benchmarks');
+  await phone.tap(/^Goals/);
+  await phone.type('Deadlift goal', '30');
+  await phone.tap('Save goal: Deadlift');
+  await phone.sees('This goal is below your PR of 38 reps.');
+  await phone.type('Deadlift goal', '45');
+  await phone.tap('Save goal: Deadlift');
+  await phone.sees('7 reps to go');
+  await phone.type('Ski-erg goal', '300');
+  await phone.type('Floor press goal', '30');
+  await phone.tap('Back');
+  await phone.tap('Leave');
+  await phone.sees(/^Deadlift .*Goal 45 reps/, 'button');
+});
