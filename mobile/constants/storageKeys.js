@@ -7,3 +7,4 @@ export const memberKey = (userId, part) => `member/${userId}/${part}`;
 export const CACHE_PART = 'cache';
 export const OUTBOX_PART = 'outbox';
 export const PREFERENCES_PART = 'preferences';
+export const DRAFTS_PART = 'drafts';
