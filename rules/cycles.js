@@ -85,3 +85,9 @@ export const checkBenchmarkWeek = (cycle, { benchmarkWeekStart, benchmarkWeekEnd
   }
   return null;
 };
+
+/** The fields of a target that judge a quarter, and so change only from a cycle on. */
+export const TARGET_FIGURES = ['targetValue', 'recommendedLoadKg'];
+
+/** The fields that explain it, which change at once. */
+export const GUIDE_TEXTS = ['body', 'scalingNotes'];

@@ -1,7 +1,6 @@
 import { randomUUID } from 'node:crypto';
 import { folded, searchFor } from '#rules';
 import { atomically } from '../database/conflicts.js';
-import { activeFacilities } from '../membership/queries.js';
 
 const SUGGESTIONS = 10;
 
@@ -12,10 +11,10 @@ export const facilityKey = ({ name, city, state }) => [name, city, state].map(fo
 
 const comparable = (text) => folded(text).replace(/[\s,]+/g, ' ');
 
-/** The one active facility called `typed`, which is a name, with its city and state if need be. */
+/** The one facility, open or not, called `typed`, which is a name, with its city and state if need be. */
 export const findFacility = async (db, typed) => {
-  const facilities = await activeFacilities(db);
-  if (facilities.length === 0) throw new Error('No facility is active. Run import-facilities.');
+  const facilities = await db.selectFrom('facilities').selectAll().orderBy('name').execute();
+  if (facilities.length === 0) throw new Error('There is no facility yet. Run import-facilities.');
   const named = facilities.filter(({ name, city, state }) =>
     [name, `${name} ${city}`, `${name} ${city} ${state}`]
       .map(comparable)
@@ -30,7 +29,7 @@ export const findFacility = async (db, typed) => {
   const matches = searchFor(typed);
   const near = facilities.filter((each) => matches(facilityLabel(each)));
   const advice = near.length > 0 ? `Did you mean:${lines(near).join('')}` : 'Check the spelling.';
-  throw new Error(`No active facility is called “${typed}”. ${advice}`);
+  throw new Error(`No facility is called “${typed}”. ${advice}`);
 };
 
 /**

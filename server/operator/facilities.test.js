@@ -56,8 +56,8 @@ test('finds a facility by name, and asks which when several share one', async (t
   assert.equal((await findFacility(db, 'Downtown, Austin, TX')).city, 'Austin');
 });
 
-test('suggests a near name but never picks it, and passes over closed facilities', async (t) => {
+test('suggests a near name but never picks it, and finds one that is not open yet', async (t) => {
   const db = await databaseWith(t, [PARK, { ...AUSTIN, active: false }]);
   await assert.rejects(findFacility(db, 'Park'), /Did you mean:\n {2}Cañon Park, Denver, CO/);
-  await assert.rejects(findFacility(db, 'Downtown'), /No active facility is called/);
+  assert.equal((await findFacility(db, 'Downtown')).active, false);
 });

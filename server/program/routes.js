@@ -1,6 +1,7 @@
-import { MOVEMENTS } from '#rules';
+import { cycleOfDay, MOVEMENTS } from '#rules';
 import { answers, boolean, listOf, movementId, object, string } from '../http/schemas.js';
-import { facilityGuides, facilityTargets } from './content.js';
+import { readingDay } from './calendar.js';
+import { programInCycle } from './content.js';
 import { NETWORK_PROGRAM } from './networkProgram.js';
 import { guide, target } from './schemas.js';
 
@@ -29,10 +30,10 @@ export const programRoutes = async (app) => {
         }),
       },
     },
-    async ({ member }) => ({
-      movements,
-      guides: await facilityGuides(app.db, member.facilityId),
-      targets: await facilityTargets(app.db, member.facilityId),
-    }),
+    async ({ member }) => {
+      const { id } = cycleOfDay(readingDay(member, app.clock()));
+      const entries = await programInCycle(app.db, member.facilityId, id);
+      return { movements, guides: entries, targets: entries };
+    },
   );
 };

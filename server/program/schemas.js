@@ -1,4 +1,4 @@
-import { division, movementId, number, object, orNull, string } from '../http/schemas.js';
+import { boolean, division, movementId, number, object, orNull, string } from '../http/schemas.js';
 
 export const cycle = object({
   id: string,
@@ -17,6 +17,7 @@ export const target = object({
   division,
   targetValue: number,
   recommendedLoadKg: orNull(number),
+  isLoadTyped: boolean,
   scalingNotes: string,
 });
 

@@ -3,6 +3,7 @@ import {
   checkFilled,
   checkLoad,
   checkNumber,
+  entryFor,
   GUIDE_LENGTH,
   movementById,
   SCALING_NOTES_LENGTH,
@@ -19,15 +20,23 @@ import {
   orNull,
   text,
 } from '../http/schemas.js';
-import { moveBenchmarkWeek, namedCycle } from './calendar.js';
-import { overrideGuide, overrideTarget } from './content.js';
+import { currentCycle, moveBenchmarkWeek, namedCycle } from './calendar.js';
+import { changeEntry } from './changes.js';
+import { programInCycle } from './content.js';
 import { cycle, guide, target } from './schemas.js';
-import { instant } from '../time.js';
 
 const entryParams = object({ movementId, division });
 
 export const staffProgramRoutes = async (app) => {
   const { db, clock } = app;
+
+  const changeNow = async (coach, params, fields) => {
+    const now = clock();
+    const fromCycleId = currentCycle(coach, now).id;
+    await changeEntry(db, { setFor: coach.facilityId, ...params, fromCycleId, now }, fields);
+    const entries = await programInCycle(db, coach.facilityId, fromCycleId);
+    return entryFor(entries, params.movementId, params.division);
+  };
 
   app.put(
     '/benchmark-weeks/:cycleId',
@@ -61,15 +70,13 @@ export const staffProgramRoutes = async (app) => {
         response: answers({ target }),
       },
     },
-    async ({ member: { facilityId }, params, body }) => {
+    async ({ member, params, body }) => {
       const movement = movementById(params.movementId);
       enforce(
         checkNumber(targetLimit(movement), body.targetValue) ??
           checkLoad(movement, body.recommendedLoadKg),
       );
-      const saved = { facilityId, ...params, ...body };
-      await overrideTarget(db, saved);
-      return { target: saved };
+      return { target: await changeNow(member, params, body) };
     },
   );
 
@@ -83,11 +90,9 @@ export const staffProgramRoutes = async (app) => {
         response: answers({ guide }),
       },
     },
-    async ({ member: { facilityId }, params, body: { body } }) => {
+    async ({ member, params, body: { body } }) => {
       enforce(checkFilled(body, 'the text of the guide'));
-      const saved = { facilityId, ...params, body, updatedAt: instant(clock()) };
-      await overrideGuide(db, saved);
-      return { guide: saved };
+      return { guide: await changeNow(member, params, { body }) };
     },
   );
 };
