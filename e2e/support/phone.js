@@ -28,14 +28,23 @@ const withAnySpace = (words) =>
   words instanceof RegExp ? new RegExp(words.source.replaceAll(' ', '\\s'), words.flags) : words;
 
 /**
- * One phone: a browser context of its own. With `email` it starts signed in. It counts taps, lists
+ * One phone: a browser context of its own. With `email` it starts signed in, and with `stored`
+ * it starts with those keys in its storage. It counts taps, lists
  * API calls, and collects in `faults` any console complaint or request to another host.
  */
-export const openPhone = async (browser, gym, { email, onRealClock, ...options } = {}) => {
-  const signIn = email && [{ name: SIGN_IN_KEY, value: JSON.stringify(await gym.signIn(email)) }];
+export const openPhone = async (
+  browser,
+  gym,
+  { email, stored, hasSignal = true, onRealClock, ...options } = {},
+) => {
+  const signIn = email && { [SIGN_IN_KEY]: JSON.stringify(await gym.signIn(email)) };
+  const entries = Object.entries({ ...stored, ...signIn }).map(([name, value]) => ({
+    name,
+    value,
+  }));
   const context = await browser.newContext({
     ...PHONE,
-    storageState: signIn && { cookies: [], origins: [{ origin: gym.url, localStorage: signIn }] },
+    storageState: { cookies: [], origins: [{ origin: gym.url, localStorage: entries }] },
     ...options,
   });
   context.setDefaultTimeout(20_000);
@@ -117,6 +126,7 @@ export const openPhone = async (browser, gym, { email, onRealClock, ...options }
     stored: () => page.evaluate(() => ({ ...localStorage })),
     foreground: () => page.evaluate(() => document.dispatchEvent(new Event('visibilitychange'))),
   };
+  if (!hasSignal) await phone.loseSignal();
   await phone.relaunch();
   return phone;
 };
