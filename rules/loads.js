@@ -14,6 +14,8 @@ export const loadLimit = (unit) => ({
   whole: false,
 });
 
+export const loadInKg = (unit, load) => load * KG_PER_UNIT[unit];
+
 /** For display only: one decimal, or two where that is exactly what was lifted (21.25 kg). */
 export const loadIn = (unit, loadKg) => {
   const load = loadKg / KG_PER_UNIT[unit];
@@ -27,7 +29,7 @@ export const loadText = (unit, loadKg) => `${loadIn(unit, loadKg)} ${unit}`;
 /** Reads a typed load, giving `{ value }` in unrounded kg (null when blank) or `{ problem }`. */
 export const readLoad = (unit, typed) => {
   const read = readNumber(loadLimit(unit), typed, { optional: true });
-  return read.value ? { value: read.value * KG_PER_UNIT[unit] } : read;
+  return read.value ? { value: loadInKg(unit, read.value) } : read;
 };
 
 export const checkLoad = (movement, loadKg) => {

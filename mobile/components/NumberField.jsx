@@ -7,10 +7,26 @@ import TextField from './TextField';
 
 const LONGEST_NUMBER = 12;
 
-/** A large number between two steppers. From blank, a stepper starts at `startAt`. */
+// Without the range, so that a number past the limit steps back inside it. A fraction is read too
+// where only whole numbers are allowed, so that plus on 30.5 gives 31.
+const numberIn = (text, limit) => {
+  const anyNumber = { ...limit, min: -Infinity, max: Infinity };
+  return (
+    readNumber(anyNumber, text).value ?? readNumber({ ...anyNumber, whole: false }, text).value
+  );
+};
+
+const evenSteps = (step) => (number, direction) =>
+  direction > 0 ? Math.floor(number) + step : Math.ceil(number) - step;
+
+/**
+ * A large number between two steppers. From blank, a stepper starts at `startAt`. Where steps are
+ * uneven, `stepFrom(number, direction)` gives the next number up (1) or down (-1).
+ */
 const NumberField = ({
   limit,
   step = 1,
+  stepFrom,
   startAt,
   large,
   value,
@@ -18,27 +34,20 @@ const NumberField = ({
   onStep = onChangeText,
   ...props
 }) => {
-  const stepBy = (change) => {
-    // Read without the range, so that a number past the limit steps back inside it.
-    const typed = readNumber({ ...limit, min: -Infinity, max: Infinity }, value).value;
+  const stepIn = (direction) => {
+    const typed = numberIn(value, limit);
+    const next = typed === undefined ? startAt : (stepFrom ?? evenSteps(step))(typed, direction);
     haptics.select();
-    onStep(
-      String(
-        clampTo(
-          limit,
-          typed === undefined ? (startAt ?? limit.min) : Number((typed + change).toFixed(2)),
-        ),
-      ),
-    );
+    onStep(String(clampTo(limit, next ?? limit.min)));
   };
 
-  const stepper = (icon, verb, change) => (
+  const stepper = (icon, verb, direction) => (
     <IconButton
       icon={icon}
       label={`${verb} ${(props.name ?? props.label).toLowerCase()}`}
       size={large ? 56 : 52}
       repeats
-      onPress={() => stepBy(change)}
+      onPress={() => stepIn(direction)}
     />
   );
 
@@ -51,8 +60,8 @@ const NumberField = ({
       maxFontSizeMultiplier={large ? CAPPED_SCALE : undefined}
       selectTextOnFocus
       hint={rangeOf(limit)}
-      before={stepper('minus', 'Decrease', -step)}
-      after={stepper('plus', 'Increase', step)}
+      before={stepper('minus', 'Decrease', -1)}
+      after={stepper('plus', 'Increase', 1)}
       textStyle={[styles.number, large && styles.large]}
       {...props}
     />

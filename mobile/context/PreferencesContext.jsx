@@ -2,7 +2,15 @@ import { createContext, use, useEffect, useMemo, useState } from 'react';
 import { PREFERENCES_PART } from '../constants/storageKeys';
 import { useSignIn } from './SignInContext';
 
-const DEFAULTS = { loadUnit: 'kg', health: 'off' };
+const DEFAULTS = { health: 'off', startingUnit: null, unsentUnit: null };
+
+// The first release kept `loadUnit` here, and wrote kg whether or not anyone chose it. So pounds
+// are a choice that the account has yet to hear of, and kg only stands in for the region's unit.
+const upgraded = ({ loadUnit, ...preferences }) => ({
+  ...preferences,
+  ...(loadUnit === 'lb' && { unsentUnit: { loadUnit, chosenAt: 0 } }),
+  ...(loadUnit === 'kg' && { startingUnit: loadUnit }),
+});
 
 const PreferencesContext = createContext(null);
 
@@ -15,7 +23,7 @@ export const PreferencesProvider = ({ children }) => {
     storage
       .readJson(PREFERENCES_PART)
       .catch(() => null)
-      .then((stored) => setPreferences({ ...DEFAULTS, ...stored }));
+      .then((stored) => setPreferences(upgraded({ ...DEFAULTS, ...stored })));
   }, [storage]);
 
   useEffect(() => {

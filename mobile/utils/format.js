@@ -1,4 +1,10 @@
-import { scoreText, deviceDay, loadText, shortDate } from '@fitness-benchmark-tracker/rules';
+import {
+  deviceDay,
+  loadText,
+  scoreText,
+  shortDate,
+  shownLoadKg,
+} from '@fitness-benchmark-tracker/rules';
 
 export const NO_VALUE = '–';
 
@@ -13,8 +19,13 @@ export const loadOf = ({ loadKg }, loadUnit) =>
 export const resultText = (movement, score, loadUnit) =>
   [scoreText(movement, score.value), loadOf(score, loadUnit)].filter(Boolean).join(' at ');
 
+/** "40 reps at 100 lb": a target, with its load as the rack has it. */
 export const targetText = (movement, target, loadUnit) =>
-  resultText(movement, { value: target.targetValue, loadKg: target.recommendedLoadKg }, loadUnit);
+  resultText(
+    movement,
+    { value: target.targetValue, loadKg: shownLoadKg(movement, target, loadUnit) },
+    loadUnit,
+  );
 
 /** "7 h 15 min", "45 min" */
 export const durationText = (minutes) =>

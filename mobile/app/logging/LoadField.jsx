@@ -1,22 +1,16 @@
-import { rangeOf } from '@fitness-benchmark-tracker/rules';
+import { nextRackWeight, rackWeights, rangeOf } from '@fitness-benchmark-tracker/rules';
 import NumberField from '../../components/NumberField';
-import Segmented from '../../components/Segmented';
-import { UNIT_CHOICES } from '../../constants/choices';
+import { UnitChoice } from './UnitSwitch';
 
-/** Draws a `useLoadField`. */
+/** Draws a `useLoadField`. Its steppers go along the rack. */
 const LoadField = ({ movement, field, ...props }) => (
   <NumberField
     name="Load"
     label={`Load · ${movement.loadNote}`}
     hint={`Optional · ${rangeOf(field.input.limit)}`}
-    aside={
-      <Segmented
-        label="Load unit"
-        options={UNIT_CHOICES}
-        value={field.unit}
-        onChange={field.setUnit}
-      />
-    }
+    aside={<UnitChoice />}
+    startAt={rackWeights(movement, field.unit)[0]}
+    stepFrom={(load, direction) => nextRackWeight(movement, field.unit, load, direction)}
     {...field.input}
     {...props}
   />

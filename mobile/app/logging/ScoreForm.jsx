@@ -6,6 +6,7 @@ import {
   scoreBefore,
   scoreInCycle,
   shiftCycle,
+  shownLoadKg,
   suggestedLoadKg,
 } from '@fitness-benchmark-tracker/rules';
 import { useState } from 'react';
@@ -30,7 +31,11 @@ const ScoreForm = ({ movement, cycleId, onSaved }) => {
   const isLate = cycleId !== me.cycle.id || !isWeekOpen(me.cycle, me.today);
 
   // Held still, so that a refresh never changes the load under the member's thumb.
-  const [initial] = useState(() => ({ loadKg: suggestedLoadKg(me.scores, movement.id, target) }));
+  const [initial] = useState(() => ({
+    loadKg: suggestedLoadKg(me.scores, movement.id, {
+      recommendedLoadKg: shownLoadKg(movement, target, loadUnit),
+    }),
+  }));
   const fields = useScoreFields(movement, initial);
   const saving = useSaveScore({ movementId: movement.id, cycleId, onSaved });
   const submit = () => {
@@ -48,7 +53,10 @@ const ScoreForm = ({ movement, cycleId, onSaved }) => {
     tile(isLastQuarter ? 'Last quarter' : cycleName(previous.cycleId), previous),
     tile('PR', personalRecord(me.scores, movement.id)),
     target
-      ? tile('Target', { value: target.targetValue, loadKg: target.recommendedLoadKg })
+      ? tile('Target', {
+          value: target.targetValue,
+          loadKg: shownLoadKg(movement, target, loadUnit),
+        })
       : { ...tile('Target'), detail: 'No division' },
   ];
 
