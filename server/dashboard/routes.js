@@ -12,7 +12,7 @@ import { facility, userFields } from '../membership/schemas.js';
 import { currentCycle, gymCalendar, openLateEntries } from '../program/calendar.js';
 import { facilityTargets } from '../program/content.js';
 import { cycle, lateEntry, target } from '../program/schemas.js';
-import { scoresOfMember } from '../scores/queries.js';
+import { selectScoreHistory } from '../scores/queries.js';
 import { score } from '../scores/schemas.js';
 import { sessionsInCycle } from '../sessions/queries.js';
 import { session } from '../sessions/schemas.js';
@@ -31,7 +31,7 @@ const recordsOf = (db, userId, thisCycle, now) => {
   const lastDay = latestDayAnywhere(now);
   const firstDay = addDays(lastDay, -HABIT_RING_DAYS - 1);
   return {
-    scores: scoresOfMember(db, { userId }),
+    scores: selectScoreHistory(db, userId).execute(),
     goals: goalsInCycle(db, userId, thisCycle.id),
     lateEntries: openLateEntries(db, userId, now),
     habitDays: habitDaysBetween(db, userId, firstDay, lastDay),

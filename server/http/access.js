@@ -14,26 +14,34 @@ const GUARDS = {
 
 export const accessOf = (config) => config?.access ?? 'verified';
 
+const callerOf = ({ db, clock }, { headers }) => {
+  const token = /^Bearer (\S+)$/i.exec(headers.authorization ?? '')?.[1];
+  return token ? memberForToken(db, token, clock()) : null;
+};
+
 /** Finds the caller, counts the request against them (or their address), then checks access. */
 export const addAccessControl = async (api, { requestsPerMinute }) => {
   api.decorateRequest('member', null);
 
-  api.addHook('onRequest', async (request, reply) => {
+  api.addHook('onRequest', (request, reply, done) => {
     reply.header('cache-control', 'no-store').header('x-content-type-options', 'nosniff');
-    if (accessOf(request.routeOptions.config) === 'public') return;
-    const token = /^Bearer (\S+)$/i.exec(request.headers.authorization ?? '')?.[1];
-    if (token) request.member = await memberForToken(api.db, token, api.clock());
+    done();
   });
 
   await api.register(rateLimit, {
+    global: false,
     max: requestsPerMinute,
     timeWindow: '1 minute',
     keyGenerator: (request) => request.member?.id ?? networkOf(request),
     errorResponseBuilder: () => new RefusalError({ code: 'rate_limited' }),
   });
+  const countRequest = api.rateLimit();
 
-  // The limiter runs last among the onRequest hooks, so a stranger's refusals are counted too.
-  api.addHook('preParsing', async (request) => {
-    GUARDS[accessOf(request.routeOptions.config)](request.member);
+  // Only once the body is in. A sender can hold it back, and would keep the rights they had before.
+  api.addHook('preValidation', async (request, reply) => {
+    const access = accessOf(request.routeOptions.config);
+    if (access !== 'public') request.member = await callerOf(api, request);
+    await countRequest(request, reply);
+    GUARDS[access](request.member);
   });
 };

@@ -1,36 +1,33 @@
-import { compiledOnce, pick } from '../database/compiledOnce.js';
+import { insertIfAbsent } from '../database/conflicts.js';
 import { scoreFields } from './schemas.js';
 
 // A score's row also holds the receipt of the save that wrote it (requestId, previousBest). The
-// keepRevision trigger copies the row to scoreRevisions, receipt and all, when it is edited or
+// keepRevision trigger copies its figures to scoreRevisions, receipt and all, when it is edited or
 // replaced. So each save is one statement, and can be answered again.
 
-const VERSIONED = ['value', 'loadKg', 'editedAt', 'requestId', 'previousBest', 'version'];
-const FIXED = ['id', 'userId', 'movementId', 'cycleId', 'recordedAt'];
+export const selectScores = (db, userId) =>
+  db.selectFrom('scores').select(Object.keys(scoreFields)).where('userId', '=', userId);
 
-const ownScores = (db, userId) => db.selectFrom('scores').where('userId', '=', userId);
+export const selectScoreHistory = (db, userId) =>
+  selectScores(db, userId).orderBy('movementId').orderBy('cycleId');
 
-export const scoresOfMember = compiledOnce((db, { userId }) =>
-  ownScores(db, userId).select(Object.keys(scoreFields)).orderBy('movementId').orderBy('cycleId'),
-);
+const selectWithReceipts = (db, userId) =>
+  selectScores(db, userId).select(['requestId', 'previousBest', 'version']);
 
 export const scoreOfMember = (db, userId, id) =>
-  ownScores(db, userId).selectAll().where('id', '=', id).executeTakeFirst();
+  selectWithReceipts(db, userId).where('id', '=', id).executeTakeFirst();
 
-export const scoresOfMovement = compiledOnce((db, { userId, movementId }) =>
-  ownScores(db, userId).selectAll().where('movementId', '=', movementId),
-);
+export const selectScoresOfMovement = (db, { userId, movementId }) =>
+  selectWithReceipts(db, userId).where('movementId', '=', movementId);
 
-/** The score as that request left it, where it has been changed since. */
-export const revisedScoresOfRequest = compiledOnce((db, { userId, movementId, requestId }) =>
+/** What that request saved, where the score has been changed since. */
+export const revisionOfRequest = (db, scoreIds, requestId) =>
   db
-    .selectFrom('scoreRevisions as was')
-    .innerJoin('scores', 'scores.id', 'was.scoreId')
-    .select([...FIXED, ...VERSIONED.map((column) => `was.${column}`)])
-    .where('was.requestId', '=', requestId)
-    .where('userId', '=', userId)
-    .where('movementId', '=', movementId),
-);
+    .selectFrom('scoreRevisions')
+    .selectAll()
+    .where('requestId', '=', requestId)
+    .where('scoreId', 'in', scoreIds)
+    .executeTakeFirst();
 
 export const revisionsOf = (db, scoreId, limit) =>
   db
@@ -41,29 +38,18 @@ export const revisionsOf = (db, scoreId, limit) =>
     .limit(limit)
     .execute();
 
-const insertRow = compiledOnce((db, score) =>
-  db
-    .insertInto('scores')
-    .values(pick(score, [...FIXED, ...VERSIONED, 'hidden']))
-    .onConflict((conflict) => conflict.doNothing())
-    .returning('id'),
-);
-
-const updateRow = compiledOnce((db, score) =>
-  db
-    .updateTable('scores')
-    .set(pick(score, [...VERSIONED, 'hidden']))
-    .where('id', '=', score.id)
-    .where('version', '=', score.versionRead)
-    .returning('id'),
-);
-
 /** Returns the score, or null if someone else has filled its slot. */
 export const insertScore = async (db, score) =>
-  (await insertRow(db, score)).length > 0 ? score : null;
+  (await insertIfAbsent(db, 'scores', score)) ? score : null;
 
 /** Returns the changed score, or null if it was changed by someone else since it was read. */
 export const updateScore = async (db, score, changes) => {
-  const changed = { ...score, ...changes, version: score.version + 1, versionRead: score.version };
-  return (await updateRow(db, changed)).length > 0 ? changed : null;
+  const written = { ...changes, version: score.version + 1 };
+  const { numUpdatedRows } = await db
+    .updateTable('scores')
+    .set(written)
+    .where('id', '=', score.id)
+    .where('version', '=', score.version)
+    .executeTakeFirst();
+  return numUpdatedRows > 0n ? { ...score, ...written } : null;
 };

@@ -1,23 +1,23 @@
 import { found } from '../http/refuse.js';
-import {
-  answers,
-  boolean,
-  listOf,
-  movementId,
-  number,
-  object,
-  orNull,
-  string,
-  text,
-  uuid,
-} from '../http/schemas.js';
+import { answers, boolean, listOf, number, object, orNull } from '../http/schemas.js';
+import { saveScoreForMember } from './byCoach.js';
+import { saveOwnScore } from './byMember.js';
 import { changeScore } from './change.js';
-import { revisionsOf, scoreOfMember, scoresOfMember } from './queries.js';
-import { saveScore } from './save.js';
-import { revision, score } from './schemas.js';
+import { revisionsOf, scoreOfMember, selectScoreHistory } from './queries.js';
+import { idParams, newScore, replaceQuestion, revision, score } from './schemas.js';
+import { scoreForStaff } from './staffView.js';
 
 const REVISIONS_LISTED = 50;
-const params = object({ id: text(64) });
+
+const scoreChanges = object(
+  {},
+  {
+    value: number,
+    loadKg: orNull(number),
+    hidden: boolean,
+    isUnseen: { ...boolean, enum: [false] },
+  },
+);
 
 export const scoreRoutes = async (app) => {
   const { db, clock } = app;
@@ -30,7 +30,7 @@ export const scoreRoutes = async (app) => {
         response: answers({ scores: listOf(score) }),
       },
     },
-    async ({ member }) => ({ scores: await scoresOfMember(db, { userId: member.id }) }),
+    async ({ member }) => ({ scores: await selectScoreHistory(db, member.id).execute() }),
   );
 
   app.post(
@@ -38,29 +38,37 @@ export const scoreRoutes = async (app) => {
     {
       schema: {
         summary: 'Log or replace a score; a repeated requestId gets its first answer',
-        body: object(
-          { requestId: uuid, movementId, value: number },
-          { loadKg: orNull(number), replace: boolean, cycleId: uuid },
-        ),
+        body: newScore,
         response: {
           ...answers({ score, newRecord: boolean, previousBest: orNull(number) }),
-          409: object({ code: string, reason: string }, { existing: score }),
+          409: replaceQuestion(score),
         },
       },
     },
-    ({ member, body }) => saveScore(db, member, body, clock()),
+    ({ member, body }) => saveOwnScore(db, member, body, clock()),
+  );
+
+  app.post(
+    '/staff/members/:id/scores',
+    {
+      config: { access: 'staff' },
+      schema: {
+        summary: "Log or replace a member's score, in any cycle that has begun",
+        params: idParams,
+        body: newScore,
+        response: { ...answers({ score: scoreForStaff }), 409: replaceQuestion(scoreForStaff) },
+      },
+    },
+    ({ member: coach, params, body }) => saveScoreForMember(db, coach, params.id, body, clock()),
   );
 
   app.patch(
     '/scores/:id',
     {
       schema: {
-        summary: 'Edit, hide or unhide a score, at any time',
-        params,
-        body: {
-          ...object({}, { value: number, loadKg: orNull(number), hidden: boolean }),
-          minProperties: 1,
-        },
+        summary: "Edit, hide or unhide a score at any time, or mark a coach's entry as seen",
+        params: idParams,
+        body: { ...scoreChanges, minProperties: 1 },
         response: answers({ score }),
       },
     },
@@ -74,7 +82,7 @@ export const scoreRoutes = async (app) => {
     {
       schema: {
         summary: `A score's last ${REVISIONS_LISTED} earlier values, newest first`,
-        params,
+        params: idParams,
         response: answers({ revisions: listOf(revision) }),
       },
     },

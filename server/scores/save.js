@@ -1,42 +1,17 @@
 import { randomUUID } from 'node:crypto';
-import {
-  beatsRecord,
-  checkScore,
-  isWeekOpen,
-  movementById,
-  personalRecord,
-  scoreInCycle,
-  weekClosedRefusal,
-} from '#rules';
+import { checkScore, movementById, personalRecord, scoreInCycle } from '#rules';
 import { untilWritten } from '../database/conflicts.js';
 import { enforce, refuse } from '../http/refuse.js';
-import { gymCalendar, namedCycle, openLateEntries } from '../program/calendar.js';
 import { instant } from '../time.js';
-import { insertScore, revisedScoresOfRequest, scoresOfMovement, updateScore } from './queries.js';
+import { insertScore, revisionOfRequest, selectScoresOfMovement } from './queries.js';
+import { reviseScore } from './revise.js';
 
-// A save always leaves its score visible, so that is how a repeated request sees it too.
-const answerFor = (saved) => ({
-  score: { ...saved, hidden: false },
-  newRecord: beatsRecord(saved.value, saved.previousBest),
-  previousBest: saved.previousBest,
-});
-
-const findEarlierSave = async (db, save, scores) => {
-  const unchanged = scores.find((score) => score.requestId === save.requestId);
-  if (unchanged || !scores.some(({ editedAt }) => editedAt)) return unchanged;
-  return (await revisedScoresOfRequest(db, save))[0];
-};
-
-/** The cycle that the score lands in: open by its benchmark week, or by a coach's late entry. */
-const openCycleId = async (db, member, wantedId, now) => {
-  const calendar = await gymCalendar(db, member, now);
-  const cycleId = wantedId ? namedCycle(wantedId).id : calendar.cycle.id;
-  if (cycleId === calendar.cycle.id && isWeekOpen(calendar.cycle, calendar.today)) return cycleId;
-  const lateEntries = await openLateEntries(db, member.id, now);
-  if (!lateEntries.some((entry) => entry.cycleId === cycleId)) {
-    enforce(weekClosedRefusal(calendar, cycleId));
-  }
-  return cycleId;
+const findEarlierSave = async (db, scores, requestId) => {
+  const unchanged = scores.find((score) => score.requestId === requestId);
+  if (unchanged) return { current: unchanged, receipt: unchanged };
+  const editedIds = scores.filter(({ editedAt }) => editedAt).map(({ id }) => id);
+  const receipt = editedIds.length > 0 && (await revisionOfRequest(db, editedIds, requestId));
+  return receipt && { current: scores.find(({ id }) => id === receipt.scoreId), receipt };
 };
 
 const logFirstScore = (db, fields, now) =>
@@ -48,26 +23,32 @@ const logFirstScore = (db, fields, now) =>
     version: 1,
   });
 
-/** Logs or replaces a score. The same `requestId` gets the same answer, however much later. */
-export const saveScore = (db, member, request, now) => {
+/**
+ * Logs or replaces a member's score, whoever types it. The `author` gives the `marks` to store,
+ * the `cycleId()` that they may write to, and the details of their `replaceQuestion(score)`.
+ *
+ * Returns the `current` score, and the `receipt` of the save that had this `requestId`. The two
+ * differ when a request is repeated after the score has changed.
+ */
+export const saveScore = (db, { userId, author, request }, now) => {
   const { movementId, value, loadKg = null } = request;
-  const save = { userId: member.id, movementId, requestId: request.requestId.toLowerCase() };
+  const requestId = request.requestId.toLowerCase();
   enforce(checkScore(movementById(movementId), { value, loadKg }));
 
   return untilWritten(async () => {
-    const scores = await scoresOfMovement(db, save);
-    const earlier = await findEarlierSave(db, save, scores);
-    if (earlier) return answerFor(earlier);
+    const scores = await selectScoresOfMovement(db, { userId, movementId }).execute();
+    const earlier = await findEarlierSave(db, scores, requestId);
+    if (earlier) return earlier;
 
-    const cycleId = await openCycleId(db, member, request.cycleId, now);
+    const cycleId = await author.cycleId();
     const existing = scoreInCycle(scores, movementId, cycleId);
-    if (existing && !request.replace) refuse('score_exists', { existing });
+    if (existing && !request.replace) refuse('score_exists', author.replaceQuestion(existing));
 
     const previousBest = personalRecord(scores, movementId)?.value ?? null;
-    const fields = { ...save, cycleId, value, loadKg, hidden: false, previousBest };
+    const fields = { value, loadKg, hidden: false, requestId, previousBest, ...author.marks };
     const saved = existing
-      ? await updateScore(db, existing, { ...fields, editedAt: instant(now) })
-      : await logFirstScore(db, fields, now);
-    return saved && answerFor(saved);
+      ? await reviseScore(db, existing, fields, now)
+      : await logFirstScore(db, { ...fields, userId, movementId, cycleId }, now);
+    return saved && { current: saved, receipt: saved };
   });
 };

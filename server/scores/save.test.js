@@ -19,6 +19,8 @@ test('a verified member with no division logs a first score, and earns the banne
     recordedAt: NOW,
     hidden: false,
     editedAt: null,
+    enteredBy: 'member',
+    isUnseen: false,
   };
   assert.deepEqual(answer, { score, newRecord: true, previousBest: null });
   assert.deepEqual(await scoresOf(member), [score]);

@@ -1,4 +1,14 @@
-import { boolean, movementId, number, object, orNull, string } from '../http/schemas.js';
+import {
+  boolean,
+  movementId,
+  number,
+  object,
+  oneOf,
+  orNull,
+  string,
+  text,
+  uuid,
+} from '../http/schemas.js';
 
 export const scoreFields = {
   id: string,
@@ -10,8 +20,20 @@ export const scoreFields = {
   recordedAt: string,
   hidden: boolean,
   editedAt: orNull(string),
+  enteredBy: oneOf(['member', 'coach', 'import']),
+  isUnseen: boolean,
 };
 
 export const score = object(scoreFields);
+
+export const idParams = object({ id: text(64) });
+
+export const newScore = object(
+  { requestId: uuid, movementId, value: number },
+  { loadKg: orNull(number), replace: boolean, cycleId: uuid },
+);
+
+/** The 409 answer. With `score_exists` it holds the score that fills the slot. */
+export const replaceQuestion = (existing) => object({ code: string, reason: string }, { existing });
 
 export const revision = object({ value: number, loadKg: orNull(number), savedAt: string });

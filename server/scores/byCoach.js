@@ -1,0 +1,45 @@
+import { cycleName } from '#rules';
+import { atomically } from '../database/conflicts.js';
+import { found, refuse } from '../http/refuse.js';
+import { currentCycle, namedCycle } from '../program/calendar.js';
+import { saveScore } from './save.js';
+import { asSeenByStaff } from './staffView.js';
+
+/** A coach's entry is its own approval of late entry, so any cycle that has begun is open. */
+const begunCycleId = (coach, wantedId, now) => {
+  const thisCycleId = currentCycle(coach, now).id;
+  const cycleId = wantedId ? namedCycle(wantedId).id : thisCycleId;
+  if (cycleId > thisCycleId) {
+    refuse('out_of_range', { reason: `${cycleName(cycleId)} has not started yet.` });
+  }
+  return cycleId;
+};
+
+/**
+ * A repeated `requestId` gets the score as it stands now. Its first answer could hold a figure
+ * that the member has hidden since, and the PR before it is not the coach's business.
+ */
+export const saveScoreForMember = (db, coach, userId, request, now) => {
+  const author = {
+    marks: { enteredBy: 'coach', isUnseen: true },
+    cycleId: () => begunCycleId(coach, request.cycleId, now),
+    replaceQuestion: (existing) => ({
+      reason:
+        'This member already has a score for this movement and quarter. Replace it, or keep it.',
+      existing: asSeenByStaff(existing),
+    }),
+  };
+  return atomically(db, async (trx) => {
+    found(
+      await trx
+        .selectFrom('users')
+        .select('id')
+        .where('id', '=', userId)
+        .where('facilityId', '=', coach.facilityId)
+        .where('membershipStatus', '=', 'verified')
+        .executeTakeFirst(),
+    );
+    const { current } = await saveScore(trx, { userId, author, request }, now);
+    return { score: asSeenByStaff(current) };
+  });
+};
