@@ -1,5 +1,4 @@
 import { DAY_MS } from '#rules';
-import { compiledOnce } from '../database/compiledOnce.js';
 import { instant } from '../time.js';
 import { fingerprint, newSecret } from './secrets.js';
 
@@ -16,19 +15,19 @@ export const issueToken = async (db, userId, now) => {
   return token;
 };
 
-const holdersOf = compiledOnce((db, { hash }) =>
+const holderOf = (db, hash) =>
   db
     .selectFrom('tokens')
     .innerJoin('users', 'users.id', 'tokens.userId')
     .leftJoin('facilities', 'facilities.id', 'users.facilityId')
     .select(['users.id', 'role', 'facilityId', 'membershipStatus', 'waterGoalMl', 'timeZone'])
     .select(['hash as tokenHash', 'expiresAt'])
-    .where('hash', '=', hash),
-);
+    .where('hash', '=', hash)
+    .executeTakeFirst();
 
 /** What every route needs to know of its caller, or null for a token that is unknown or expired. */
 export const memberForToken = async (db, token, now) => {
-  const [member] = await holdersOf(db, { hash: fingerprint(token) });
+  const member = await holderOf(db, fingerprint(token));
   const lifeLeftMs = member ? Date.parse(member.expiresAt) - now : 0;
   if (lifeLeftMs <= 0) return null;
   if (lifeLeftMs < TOKEN_LIFE_MS - RENEW_AFTER_MS) {
