@@ -1,14 +1,21 @@
 import { MaterialDesignIcons } from '@react-native-vector-icons/material-design-icons';
+import { PICTOGRAMS } from '../constants/pictograms';
 import { useTheme } from '../context/ThemeContext';
+import Pictogram from './Pictogram';
 
-const Icon = ({ name, size = 20, tone = 'accent' }) => (
-  <MaterialDesignIcons
-    aria-hidden
-    name={name}
-    size={size}
-    color={useTheme()[tone]}
-    style={{ width: size, height: size, lineHeight: size }}
-  />
-);
+/** `name` is one of the pictograms, or of the Material Design icons. */
+const Icon = ({ name, size = 20, tone = 'accent' }) => {
+  const color = useTheme()[tone];
+  if (name in PICTOGRAMS) return <Pictogram drawing={PICTOGRAMS[name]} size={size} color={color} />;
+  return (
+    <MaterialDesignIcons
+      aria-hidden
+      name={name}
+      size={size}
+      color={color}
+      style={{ width: size, height: size, lineHeight: size }}
+    />
+  );
+};
 
 export default Icon;

@@ -1,4 +1,5 @@
 import { StyleSheet, View } from 'react-native';
+import { PICTOGRAMS } from '../constants/pictograms';
 import { corner } from '../constants/theme';
 import { useTheme } from '../context/ThemeContext';
 import Icon from './Icon';
@@ -7,7 +8,7 @@ const IconDisc = ({ name, size = 38, tone = 'accent' }) => (
   <View
     style={[styles.disc, { width: size, height: size, backgroundColor: useTheme().tints[tone] }]}
   >
-    <Icon name={name} size={Math.round(size * 0.52)} tone={tone} />
+    <Icon name={name} size={Math.round(size * (name in PICTOGRAMS ? 0.64 : 0.52))} tone={tone} />
   </View>
 );
 

@@ -1,8 +1,8 @@
 export const MOVEMENT_ICONS = {
-  skierg: 'ski-cross-country',
-  floor_press: 'dumbbell',
-  deadlift: 'weight-lifter',
-  goblet_squat: 'kettlebell',
+  skierg: 'ski-erg',
+  floor_press: 'floor-press',
+  deadlift: 'barbell-deadlift',
+  goblet_squat: 'goblet-squat',
 };
 
 export const HABIT_ICONS = {

@@ -8,21 +8,36 @@ const STEPS = 'Steps';
 const SLEEP = 'SleepSession';
 const READ_ONLY = [STEPS, SLEEP].map((recordType) => ({ accessType: 'read', recordType }));
 
+const PLAY_STORE_PAGE =
+  'https://play.google.com/store/apps/details?id=com.google.android.apps.healthdata';
+
 // Health Connect's stage numbers. The library has no name for the last.
 const WAKING_STAGES = Object.values({ awake: 1, outOfBed: 3, awakeInBed: 7 });
 
 // Expo Go lacks the native half. Metro reports a module that throws while loading as a fatal
-// error, past any try/catch, so nothing may call this before isAvailable has said yes.
+// error, past any try/catch, so nothing may call this there.
 const healthConnect = () => require('react-native-health-connect');
 
-const isAvailable = async () =>
-  !isRunningInExpoGo() &&
-  (await healthConnect().getSdkStatus()) === healthConnect().SdkAvailabilityStatus.SDK_AVAILABLE;
+// Health Connect is part of Android from 14. On 9 to 13 it is an app, and the same status stands
+// for "not installed" and "too old".
+const availability = async () => {
+  if (isRunningInExpoGo()) return 'unavailable';
+  const { getSdkStatus, SdkAvailabilityStatus: statuses } = healthConnect();
+  const status = await getSdkStatus();
+  if (status === statuses.SDK_AVAILABLE) return 'available';
+  return status === statuses.SDK_UNAVAILABLE_PROVIDER_UPDATE_REQUIRED
+    ? 'installable'
+    : 'unavailable';
+};
+
+const isAvailable = async () => (await availability()) === 'available';
 
 const openStore = async () => (await isAvailable()) && healthConnect().initialize();
 
 const canRead = (granted, type) =>
   granted.some(({ accessType, recordType }) => accessType === 'read' && recordType === type);
+
+const canReadEither = (granted) => canRead(granted, STEPS) || canRead(granted, SLEEP);
 
 const between = ({ start, end }) => ({
   operator: 'between',
@@ -58,13 +73,14 @@ const findSleep = async (span) => {
 };
 
 export const deviceHealth = {
-  isAvailable,
+  name: 'Health Connect',
+  availability,
 
-  connect: async () => {
-    if (!(await openStore())) return false;
-    const granted = await healthConnect().requestPermission(READ_ONLY);
-    return canRead(granted, STEPS) || canRead(granted, SLEEP);
-  },
+  hasAccess: async () =>
+    (await openStore()) && canReadEither(await healthConnect().getGrantedPermissions()),
+
+  connect: async () =>
+    (await openStore()) && canReadEither(await healthConnect().requestPermission(READ_ONLY)),
 
   read: async (dates) => {
     if (!(await openStore())) return blankHealthDays(dates);
@@ -77,6 +93,9 @@ export const deviceHealth = {
   },
 
   // Opening Health Connect where it is not installed would crash in native code.
-  openSettings: async () =>
-    (await isAvailable()) ? healthConnect().openHealthConnectSettings() : Linking.openSettings(),
+  openSettings: async () => {
+    const state = await availability();
+    if (state === 'available') return healthConnect().openHealthConnectSettings();
+    return state === 'installable' ? Linking.openURL(PLAY_STORE_PAGE) : Linking.openSettings();
+  },
 };

@@ -48,13 +48,17 @@ const showsRecentData = async () => {
   return (await countSteps(recently)) > 0 || (await findSleep(recently)).length > 0;
 };
 
+const hasAccess = async () => (await hasAsked()) && showsRecentData();
+
 export const deviceHealth = {
-  isAvailable,
+  name: 'Apple Health',
+  availability: async () => ((await isAvailable()) ? 'available' : 'unavailable'),
+  hasAccess,
 
   connect: async () => {
     if (!(await isAvailable())) return false;
     await healthKit().requestAuthorization(READ_ONLY);
-    return (await hasAsked()) && showsRecentData();
+    return hasAccess();
   },
 
   read: async (dates) =>

@@ -1,6 +1,9 @@
 import { localDaySpan } from '../utils/localTime';
 import { sleepMinutesByDay, sleepSearchSpan } from '../utils/sleep';
 
+/** What screens call a store that is neither Apple Health nor Health Connect. */
+export const UNNAMED_STORE = 'your health store';
+
 export const blankHealthDays = (dates) =>
   dates.map((date) => ({ date, steps: null, sleepMinutes: null }));
 

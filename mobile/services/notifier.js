@@ -4,13 +4,38 @@ import * as Notifications from 'expo-notifications';
 import { Platform } from 'react-native';
 
 import { upcomingAlerts } from './benchmarkAlerts';
+import { habitTriggers } from './habitTriggers';
 import { recordingNotifier } from './recordingNotifier';
 
-const CHANNEL_ID = 'reminders';
+const { AndroidImportance, SchedulableTriggerInputTypes } = Notifications;
+
+const REMINDERS = { id: 'reminders', name: 'Reminders', importance: AndroidImportance.DEFAULT };
+const CLOCK = { id: 'clock', name: 'One-minute clock', importance: AndroidImportance.HIGH };
 
 // Scheduling under an identifier that is in use replaces that notification.
-const HABIT_ID = 'habit-reminder';
+const HABIT_ID_PREFIX = 'habit-reminder';
 const ALERT_ID_PREFIX = 'benchmark-alert-';
+const CLOCK_END_ID = 'clock-end';
+
+const HABIT_WORDS = {
+  title: 'Today’s habits',
+  body: 'Tick off what you have done, and add your water.',
+};
+const CLOCK_END_WORDS = { title: 'Time', body: 'Your minute is up.' };
+
+// With no handler, a notification that falls due while the app is open is dropped. The clock's is
+// meant to be: an open app sounds the end by itself.
+Notifications.setNotificationHandler({
+  handleNotification: async ({ request }) => {
+    const isShown = request.identifier !== CLOCK_END_ID;
+    return {
+      shouldShowBanner: isShown,
+      shouldShowList: isShown,
+      shouldPlaySound: isShown,
+      shouldSetBadge: false,
+    };
+  },
+});
 
 const permission = async () => {
   const { status, granted, canAskAgain } = await Notifications.getPermissionsAsync();
@@ -19,67 +44,84 @@ const permission = async () => {
   return !granted && canAskAgain ? 'undetermined' : 'denied';
 };
 
-// The channel only names the reminders in Android's settings. Where it cannot be made, the library
+// A channel names its notifications in Android's settings. Where it cannot be made, the library
 // uses a channel of its own.
-const nameChannel = async () => {
+const nameChannel = async ({ id, ...channel }) => {
   if (Platform.OS !== 'android') return;
-  await Notifications.setNotificationChannelAsync(CHANNEL_ID, {
-    name: 'Reminders',
-    importance: Notifications.AndroidImportance.DEFAULT,
-  }).catch(() => {});
+  await Notifications.setNotificationChannelAsync(id, channel).catch(() => {});
 };
 
 const requestPermission = async () => {
-  await nameChannel();
+  await nameChannel(REMINDERS);
   const { status } = await Notifications.requestPermissionsAsync({
     ios: { allowAlert: true, allowSound: true },
   });
   return status === 'granted' ? 'granted' : 'denied';
 };
 
-// Only scheduling needs permission. Cancelling always goes through, so that an old reminder does
-// not come back when permission does.
-const schedule = async (identifier, { title, body }, trigger) => {
-  if ((await permission()) !== 'granted') return;
-  await nameChannel();
-  await Notifications.scheduleNotificationAsync({
-    identifier,
-    content: { title, body, sound: true },
-    trigger: { ...trigger, channelId: CHANNEL_ID },
-  });
-};
+const onceAt = (date) => ({ type: SchedulableTriggerInputTypes.DATE, date });
 
-const scheduleHabitReminder = async (time) => {
-  await Notifications.cancelScheduledNotificationAsync(HABIT_ID);
-  if (!time) return;
-  const [hour, minute] = time.split(':').map(Number);
-  await schedule(
-    HABIT_ID,
-    { title: 'Today’s habits', body: 'Tick off what you have done, and add your water.' },
-    { type: Notifications.SchedulableTriggerInputTypes.DAILY, hour, minute },
-  );
-};
-
-const setBenchmarkAlerts = async (enabled, weeks = []) => {
-  // Staff can move a week, so the alerts for its old dates go first.
+/**
+ * Makes `wanted` the only notifications whose identifiers start with `prefix`. Only scheduling
+ * needs permission, so that an old reminder does not come back when permission does.
+ */
+const replaceAll = async (prefix, wanted, channel = REMINDERS) => {
+  const allowed = wanted.length > 0 && (await permission()) === 'granted' ? wanted : [];
+  if (allowed.length > 0) await nameChannel(channel);
+  // The new ones go first, so that an app closed halfway through still has a reminder.
+  const kept = [];
+  for (const { key = '', title, body, trigger } of allowed) {
+    kept.push(
+      await Notifications.scheduleNotificationAsync({
+        identifier: prefix + key,
+        content: { title, body, sound: true },
+        trigger: { ...trigger, channelId: channel.id },
+      }),
+    );
+  }
   for (const { identifier } of await Notifications.getAllScheduledNotificationsAsync()) {
-    if (identifier.startsWith(ALERT_ID_PREFIX)) {
+    if (identifier.startsWith(prefix) && !kept.includes(identifier)) {
       await Notifications.cancelScheduledNotificationAsync(identifier);
     }
   }
-  if (!enabled) return;
-  for (const alert of upcomingAlerts(weeks, Date.now())) {
-    await schedule(ALERT_ID_PREFIX + alert.day, alert, {
-      type: Notifications.SchedulableTriggerInputTypes.DATE,
-      date: alert.date,
-    });
-  }
 };
 
-const cancelAll = () => Notifications.cancelAllScheduledNotificationsAsync();
+const scheduleHabitReminder = (time, skippedDay) => {
+  const triggers = time ? habitTriggers(time, skippedDay, Date.now()) : [];
+  return replaceAll(
+    HABIT_ID_PREFIX,
+    triggers.map((trigger, index) => ({ ...HABIT_WORDS, key: `-${index}`, trigger })),
+  );
+};
+
+const setBenchmarkAlerts = (enabled, weeks = []) =>
+  replaceAll(
+    ALERT_ID_PREFIX,
+    upcomingAlerts(enabled ? weeks : [], Date.now()).map(({ day, date, ...words }) => ({
+      ...words,
+      key: day,
+      trigger: onceAt(date),
+    })),
+  );
+
+// iOS drops the fraction of a second, which would end the minute early, and refuses a past time.
+const scheduleClockEnd = (atMs) => {
+  const trigger = onceAt(new Date(Math.ceil(atMs / 1000) * 1000));
+  return replaceAll(
+    CLOCK_END_ID,
+    atMs > Date.now() ? [{ ...CLOCK_END_WORDS, trigger }] : [],
+    CLOCK,
+  );
+};
 
 export const notifier = {
-  ...recordingNotifier({ scheduleHabitReminder, setBenchmarkAlerts, cancelAll }),
+  ...recordingNotifier({
+    scheduleHabitReminder,
+    setBenchmarkAlerts,
+    scheduleClockEnd,
+    cancelClockEnd: () => Notifications.cancelScheduledNotificationAsync(CLOCK_END_ID),
+    cancelAll: () => Notifications.cancelAllScheduledNotificationsAsync(),
+  }),
   permission,
   requestPermission,
 };

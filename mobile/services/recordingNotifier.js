@@ -1,7 +1,7 @@
 const CALLS_KEPT = 50;
 
 /**
- * The Notifier's three methods. Each call is recorded, then handed to the device's method of the
+ * The Notifier's methods. Each call is recorded, then handed to the device's method of the
  * same name, if it has one.
  */
 export const recordingNotifier = (device = {}) => {
@@ -23,6 +23,8 @@ export const recordingNotifier = (device = {}) => {
     calls,
     scheduleHabitReminder: recorded('scheduleHabitReminder'),
     setBenchmarkAlerts: recorded('setBenchmarkAlerts'),
+    scheduleClockEnd: recorded('scheduleClockEnd'),
+    cancelClockEnd: recorded('cancelClockEnd'),
     cancelAll: recorded('cancelAll'),
   };
 };

@@ -34,6 +34,7 @@ export const fakeNetwork = {
 
 const scheduled = new Map();
 let permission;
+let handler = null;
 
 export const fakeNotifications = {
   reset: () => {
@@ -45,10 +46,16 @@ export const fakeNotifications = {
     permission = { status, granted, canAskAgain: status !== 'denied', ...overrides };
   },
   scheduled: () => [...scheduled.values()],
+  /** Whether one that falls due with the app open is shown. With no handler, the library drops it. */
+  showsInOpenApp: async (request) =>
+    Boolean((await handler?.handleNotification({ request }))?.shouldShowBanner),
   library: {
     __esModule: true,
-    AndroidImportance: { DEFAULT: 5 },
-    SchedulableTriggerInputTypes: { DAILY: 'daily', DATE: 'date' },
+    AndroidImportance: { DEFAULT: 5, HIGH: 6 },
+    SchedulableTriggerInputTypes: { DAILY: 'daily', WEEKLY: 'weekly', DATE: 'date' },
+    setNotificationHandler: (given) => {
+      handler = given;
+    },
     getPermissionsAsync: async () => permission,
     // The member says yes whenever the system still lets the app ask.
     requestPermissionsAsync: async () => {

@@ -1,79 +1,67 @@
-import {
-  clampTo,
-  daysEndingOn,
-  HABIT_LIMITS,
-  HEALTH_FIELDS,
-  isVerified,
-} from '@fitness-benchmark-tracker/rules';
+import { isVerified } from '@fitness-benchmark-tracker/rules';
 import { createContext, use, useEffect, useMemo, useState } from 'react';
 import ConfirmDialog from '../../components/ConfirmDialog';
+import { usePreferences } from '../../context/PreferencesContext';
+import { useMe } from '../../data/me';
 import { deviceHealth } from '../../services/deviceHealth';
 import { createFakeHealth } from '../../services/fakeHealth';
-import { onForeground } from '../../services/wakeUps';
-import { useEditHabitDay } from '../../data/habits';
-import { useMe } from '../../data/me';
-import { usePreferences } from '../../context/PreferencesContext';
-import { useToday } from '../../context/TodayContext';
-
-const DAYS_SYNCED = 7;
+import { nowAndOnForeground } from '../../services/foreground';
+import { useHealthSync } from './useHealthSync';
 
 const HealthContext = createContext(null);
 
-/** No data never wipes a figure, and a day with a typed figure is left alone. */
-const newFigures = (day, reading) =>
-  Object.fromEntries(
-    HEALTH_FIELDS.filter((field) => day.source === 'health' && reading[field] !== null)
-      .map((field) => [field, clampTo(HABIT_LIMITS[field], reading[field])])
-      .filter(([field, value]) => value !== day[field]),
-  );
+const statusOf = (hasAccess) => (hasAccess ? 'connected' : 'denied');
 
-const useHealthSync = (source) => {
-  const editDay = useEditHabitDay();
-  const today = useToday();
+/** Health Connect can be installed or removed while the app is in the background. */
+const useAvailability = () => {
+  const [availability, setAvailability] = useState(null);
+  useEffect(() => nowAndOnForeground(() => deviceHealth.availability().then(setAvailability)), []);
+  return availability;
+};
+
+/** Once the member has asked to connect, the system's settings have the last word. */
+const useSystemAccess = (hasStore) => {
+  const { health, prefer } = usePreferences();
 
   useEffect(() => {
-    if (!source) return undefined;
-    const sync = async () => {
-      for (const reading of await source.read(daysEndingOn(today, DAYS_SYNCED))) {
-        await editDay(reading.date, (day) => newFigures(day, reading), { source: 'health' });
-      }
+    if (!hasStore || health === 'off') return undefined;
+    let isCurrent = true;
+    const stop = nowAndOnForeground(async () => {
+      const status = statusOf(await deviceHealth.hasAccess());
+      if (isCurrent && status !== health) prefer({ health: status });
+    });
+    return () => {
+      isCurrent = false;
+      stop();
     };
-    // A locked phone refuses the read. The figures stand until the next foreground.
-    const syncQuietly = () => sync().catch(() => {});
-    syncQuietly();
-    return onForeground(syncQuietly);
-  }, [source, editDay, today]);
+  }, [hasStore, health, prefer]);
 };
 
 /** Picks the HealthSource: the phone's store, else the fake if the server is the stand-in. */
 export const HealthProvider = ({ children }) => {
   const { isStandIn, user } = useMe();
   const { health, prefer } = usePreferences();
-  const [hasStore, setHasStore] = useState(null);
+  const availability = useAvailability();
   const [prompt, setPrompt] = useState(null);
 
-  useEffect(() => {
-    deviceHealth.isAvailable().then(setHasStore, () => setHasStore(false));
-  }, []);
-
   const source = useMemo(() => {
-    if (hasStore) return deviceHealth;
-    if (hasStore === null || !isStandIn) return null;
+    if (availability === 'available') return deviceHealth;
+    if (availability !== 'unavailable' || !isStandIn) return null;
     return createFakeHealth(() => new Promise((answer) => setPrompt({ answer })));
-  }, [hasStore, isStandIn]);
+  }, [availability, isStandIn]);
 
-  const status = source ? health : 'unavailable';
-  useHealthSync(status === 'connected' && isVerified(user) ? source : null);
+  const status = source ? health : (availability ?? 'unavailable');
+  useSystemAccess(source === deviceHealth);
+  const syncDay = useHealthSync(status === 'connected' && isVerified(user) ? source : null);
 
-  const value = useMemo(
-    () => ({
-      status,
-      openSettings: source?.openSettings,
-      connect: async () => prefer({ health: (await source.connect()) ? 'connected' : 'denied' }),
-      disconnect: () => prefer({ health: 'off' }),
-    }),
-    [status, source, prefer],
-  );
+  const value = {
+    status,
+    storeName: (source ?? deviceHealth).name,
+    openSettings: (status === 'installable' ? deviceHealth : source)?.openSettings,
+    connect: async () => prefer({ health: statusOf(await source.connect()) }),
+    disconnect: () => prefer({ health: 'off' }),
+    syncDay,
+  };
 
   const answer = (isAllowed) => {
     prompt.answer(isAllowed);
@@ -98,4 +86,5 @@ export const HealthProvider = ({ children }) => {
   );
 };
 
+/** `status` is off, connected, denied, installable or unavailable. */
 export const useHealth = () => use(HealthContext);

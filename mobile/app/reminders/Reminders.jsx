@@ -1,17 +1,15 @@
-import { useEffect, useState } from 'react';
 import { Linking } from 'react-native';
 import BusyOverlay from '../../components/BusyOverlay';
 import Card from '../../components/Card';
-import FailureNotice from '../../components/FailureNotice';
 import Notice from '../../components/Notice';
 import Select from '../../components/Select';
 import SwitchRow from '../../components/SwitchRow';
+import WriteNotice from '../../components/WriteNotice';
+import { usePreferences } from '../../context/PreferencesContext';
 import { useMe } from '../../data/me';
-import { notifier } from '../../services/notifier';
-import { onForeground } from '../../services/wakeUps';
+import { useSetBenchmarkAlerts, useSetHabitReminder } from '../../data/reminders';
 import { clockText } from '../../utils/format';
-import { useAction } from '../../utils/useAction';
-import { useSaveSettings } from '../../data/settings';
+import { useNotificationPermission } from './useNotificationPermission';
 
 const FIRST_CHOICE = '19:00';
 
@@ -52,31 +50,27 @@ const PermissionNotice = ({ permission, isWanted, onAsk }) => {
 
 const Reminders = () => {
   const { habitReminderTime, benchmarkAlerts } = useMe().settings;
-  const saveSettings = useSaveSettings();
-  const [permission, setPermission] = useState(null);
+  const { lastReminderTime = FIRST_CHOICE } = usePreferences();
+  const { permission, ask } = useNotificationPermission();
+  const reminder = useSetHabitReminder();
+  const alerts = useSetBenchmarkAlerts();
 
-  useEffect(() => {
-    const read = () =>
-      notifier.permission().then(setPermission, () => setPermission('unavailable'));
-    read();
-    return onForeground(read);
-  }, []);
-
-  const ask = () =>
-    notifier.requestPermission().then(setPermission, () => setPermission('unavailable'));
-  const save = useAction(saveSettings);
-  const change = async (changes) => {
-    if (Object.values(changes).some(Boolean)) await ask();
-    save.run(changes);
+  const remindAt = async (time) => {
+    if (time) await ask();
+    reminder.run({ habitReminderTime: time });
+  };
+  const switchAlerts = async (isOn) => {
+    if (isOn) await ask();
+    alerts.run({ benchmarkAlerts: isOn });
   };
 
   return (
     <Card>
       <SwitchRow
         label="Daily habit reminder"
-        detail="A nudge to fill in the day"
+        detail="Skipped once all five habits are done"
         value={habitReminderTime !== null}
-        onChange={(isOn) => change({ habitReminderTime: isOn ? FIRST_CHOICE : null })}
+        onChange={(isOn) => remindAt(isOn ? lastReminderTime : null)}
       />
       {habitReminderTime !== null && (
         <Select
@@ -84,22 +78,23 @@ const Reminders = () => {
           options={TIMES}
           value={habitReminderTime}
           placeholder={habitReminderTime}
-          onChange={(time) => change({ habitReminderTime: time })}
+          onChange={remindAt}
         />
       )}
+      <WriteNotice write={reminder} title="Reminder not changed" />
       <SwitchRow
         label="Benchmark week alerts"
         detail="On its first and last day"
         value={benchmarkAlerts}
-        onChange={(isOn) => change({ benchmarkAlerts: isOn })}
+        onChange={switchAlerts}
       />
-      <FailureNotice error={save.error} />
+      <WriteNotice write={alerts} title="Alerts not changed" />
       <PermissionNotice
         permission={permission}
         isWanted={habitReminderTime !== null || benchmarkAlerts}
         onAsk={ask}
       />
-      {save.busy && <BusyOverlay />}
+      {(reminder.busy || alerts.busy) && <BusyOverlay />}
     </Card>
   );
 };

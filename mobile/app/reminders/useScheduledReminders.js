@@ -1,21 +1,35 @@
+import { HABITS, isHabitDone } from '@fitness-benchmark-tracker/rules';
 import { useEffect } from 'react';
+import { usePreferences } from '../../context/PreferencesContext';
+import { useToday } from '../../context/TodayContext';
+import { useHabitDays } from '../../data/habits';
 import { useMe } from '../../data/me';
+import { nowAndOnForeground } from '../../services/foreground';
 import { notifier } from '../../services/notifier';
-import { onForeground } from '../../services/wakeUps';
 
-/** Keeps the phone's notifications in step with the member's settings and the gym's weeks. */
+/** Keeps the phone's notifications in step with the member's settings, day and the gym's weeks. */
 export const useScheduledReminders = () => {
   const { settings, cycle, nextCycle } = useMe();
   const { habitReminderTime, benchmarkAlerts } = settings;
+  const { lastReminderTime, prefer } = usePreferences();
+  const day = useHabitDays().dayOn(useToday());
+  const completeDay = HABITS.every(({ id }) => isHabitDone(day, id)) ? day.date : null;
 
+  useEffect(
+    () => nowAndOnForeground(() => notifier.scheduleHabitReminder(habitReminderTime, completeDay)),
+    [habitReminderTime, completeDay],
+  );
+
+  useEffect(
+    () =>
+      nowAndOnForeground(() => notifier.setBenchmarkAlerts(benchmarkAlerts, [cycle, nextCycle])),
+    [benchmarkAlerts, cycle, nextCycle],
+  );
+
+  // The account holds no time while the reminder is off.
   useEffect(() => {
-    const schedule = () =>
-      Promise.allSettled([
-        notifier.scheduleHabitReminder(habitReminderTime),
-        notifier.setBenchmarkAlerts(benchmarkAlerts, [cycle, nextCycle]),
-      ]);
-    schedule();
-    // Permission may have been given in the system's settings meanwhile.
-    return onForeground(schedule);
-  }, [habitReminderTime, benchmarkAlerts, cycle, nextCycle]);
+    if (habitReminderTime && habitReminderTime !== lastReminderTime) {
+      prefer({ lastReminderTime: habitReminderTime });
+    }
+  }, [habitReminderTime, lastReminderTime, prefer]);
 };
