@@ -1,4 +1,6 @@
 import assert from 'node:assert/strict';
+import { issueToken } from '../../server/accounts/tokens.js';
+import { userByEmail } from '../../server/accounts/users.js';
 import { openDatabase } from '../../server/database/open.js';
 import { buildStandIn, DEMO_CODE } from '../../server/stand-in/build.js';
 import { DEMO_PASSWORD } from '../../server/stand-in/demoGym.js';
@@ -40,7 +42,8 @@ export const startGym = async ({ now = NOW, databaseUrl = ':memory:', port = 0 }
     set: (switches) => call('PUT', '/stand-in', switches),
     /** Calls the API as that account would from another device. */
     as: async (email) => {
-      const { token } = await signIn(email);
+      const { id } = await userByEmail(app.db, email);
+      const token = await issueToken(app.db, id, app.clock());
       return (method, path, payload) => call(method, path, payload, token);
     },
     close: () => app.close(),
