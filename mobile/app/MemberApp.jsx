@@ -11,6 +11,7 @@ import { PreferencesProvider } from '../context/PreferencesContext';
 import { useSignOut } from '../data/account';
 import { TodayProvider } from '../context/TodayContext';
 import MemberStack from './navigation/MemberStack';
+import ScheduledReminders from './reminders/ScheduledReminders';
 
 const FirstLoad = () => {
   const signOut = useSignOut();
@@ -32,6 +33,7 @@ const MemberApp = () => (
           <OutboxProvider>
             <HealthProvider>
               <MemberStack />
+              <ScheduledReminders />
             </HealthProvider>
           </OutboxProvider>
         </MeProvider>

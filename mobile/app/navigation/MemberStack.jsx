@@ -14,7 +14,6 @@ import program from '../program/screens';
 import recap from '../recap/screens';
 import records from '../records/screens';
 import staff from '../staff/screens';
-import { useScheduledReminders } from '../reminders/useScheduledReminders';
 import Navigation, { NO_HEADER } from './Navigation';
 import Tabs from './Tabs';
 
@@ -50,7 +49,6 @@ const screensFor = (user) =>
 // A screen that leaves the list closes by itself, so losing a right never strands anyone on it.
 const MemberStack = () => {
   const screens = screensFor(useMe().user);
-  useScheduledReminders();
 
   return (
     <Navigation home="Tabs">
