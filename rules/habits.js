@@ -1,26 +1,32 @@
+import { addDays } from './days.js';
 import { checkNumber } from './limits.js';
+import { refusal } from './refusals.js';
+import { withCommas } from './text.js';
+import { WATER_LIMIT } from './water.js';
+
+export * from './water.js';
 
 export const HABITS = [
-  { id: 'workout', name: 'Workout' },
-  { id: 'hydration', name: 'Hydration' },
-  { id: 'nutrition', name: 'Nutrition' },
-  { id: 'sleep', name: 'Sleep' },
-  { id: 'stretching', name: 'Stretching' },
+  { id: 'workout', name: 'Workout', counts: 'Any class or training session' },
+  { id: 'hydration', name: 'Hydration', counts: 'Reaching your water goal' },
+  { id: 'nutrition', name: 'Nutrition', counts: 'Eating as you planned to' },
+  { id: 'sleep', name: 'Sleep', counts: 'A full night’s sleep, for you' },
+  { id: 'stretching', name: 'Stretching', counts: 'A few minutes of mobility' },
 ];
 
 /** The habits that are stored as a tick. Hydration is derived from water. */
 export const HABIT_TOGGLES = ['workout', 'nutrition', 'sleep', 'stretching'];
 export const HEALTH_FIELDS = ['steps', 'sleepMinutes'];
 
-export const WATER_STEP_ML = 250;
-export const DEFAULT_WATER_GOAL_ML = 2000;
-
 export const HABIT_LIMITS = {
-  waterMl: { label: 'Water', min: 0, max: 20_000, unit: 'ml', whole: true },
+  waterMl: WATER_LIMIT,
   waterGoalMl: { label: 'The water goal', min: 1000, max: 5000, unit: 'ml', whole: true },
   steps: { label: 'Steps', min: 0, max: 200_000, unit: 'steps', whole: true },
   sleepMinutes: { label: 'Sleep', min: 0, max: 1440, unit: 'minutes', whole: true },
 };
+
+// The app edits the last 90 days. The rest is room for a phone that was long offline.
+export const OLDEST_NEW_HABIT_DAY = 1100;
 
 export const emptyHabitDay = (date, waterGoalMl) => ({
   date,
@@ -29,6 +35,7 @@ export const emptyHabitDay = (date, waterGoalMl) => ({
   sleep: false,
   stretching: false,
   waterMl: 0,
+  filledMl: 0,
   waterGoalMl,
   steps: null,
   sleepMinutes: null,
@@ -39,11 +46,7 @@ export const emptyHabitDay = (date, waterGoalMl) => ({
 export const isHabitDone = (day, habitId) =>
   habitId === 'hydration' ? day.waterMl >= day.waterGoalMl : day[habitId];
 
-/** The field values that flip a habit. Hydration fills the water to the goal, or drops under it. */
-export const habitFlip = (day, habitId) => {
-  if (habitId !== 'hydration') return { [habitId]: !day[habitId] };
-  return { waterMl: day.waterGoalMl - (isHabitDone(day, habitId) ? WATER_STEP_ML : 0) };
-};
+export const habitsDoneOn = (day) => HABITS.filter(({ id }) => isHabitDone(day, id)).length;
 
 export const checkHabitChanges = (changes) =>
   Object.entries(changes)
@@ -51,7 +54,24 @@ export const checkHabitChanges = (changes) =>
     .map(([field, { value }]) => checkNumber(HABIT_LIMITS[field], value))
     .find(Boolean) ?? null;
 
+export const checkNewHabitDay = (date, today) =>
+  date < addDays(today, -OLDEST_NEW_HABIT_DAY)
+    ? refusal(
+        'out_of_range',
+        `Habits can be filled in up to ${withCommas(OLDEST_NEW_HABIT_DAY)} days back.`,
+      )
+    : null;
+
 export const isSynced = (change) => change.source === 'health';
+
+const syncedStampKey = (field) => `${field}Synced`;
+
+/** Synced figures keep stamps of their own, since a typed figure beats them whenever it was typed. */
+export const stampKeyOf = (field, change) => (isSynced(change) ? syncedStampKey(field) : field);
+
+/** A day that is typed in can still hold the other figure as it was last synced. */
+export const isTypedFigure = ({ source, stamps }, field) =>
+  source === 'manual' && (stamps[field] ?? '') >= (stamps[syncedStampKey(field)] ?? '');
 
 // Equal stamps fall to the larger value, so that the order of arrival never matters.
 const isLater = (change, stamp, value) =>
@@ -59,13 +79,11 @@ const isLater = (change, stamp, value) =>
   change.editedAt > stamp ||
   (change.editedAt === stamp && (change.value ?? -1) > (value ?? -1));
 
-/**
- * Applies `{ field: { value, editedAt, source } }` to a day: the latest edit wins, field by field.
- * Synced figures keep stamps of their own, since a typed figure beats them whenever it was typed.
- */
+/** Applies `{ field: { value, editedAt, source } }` to a day: the latest edit wins, field by field. */
 export const mergeHabitDay = (day, changes) => {
   const merged = { ...day, stamps: { ...day.stamps } };
-  const apply = (field, change, stampKey) => {
+  const apply = (field, change) => {
+    const stampKey = stampKeyOf(field, change);
     if (!isLater(change, merged.stamps[stampKey], merged[field])) return false;
     merged[field] = change.value;
     merged.stamps[stampKey] = change.editedAt;
@@ -75,12 +93,11 @@ export const mergeHabitDay = (day, changes) => {
   const entries = Object.entries(changes);
   for (const [field, change] of entries) {
     // A device whose health store has no data must not erase the figure of one that has.
-    if (isSynced(change) && change.value !== null && day.source === 'health') {
-      apply(field, change, `${field}Synced`);
-    }
+    if (isSynced(change) && change.value !== null && day.source === 'health') apply(field, change);
   }
   for (const [field, change] of entries) {
-    if (!isSynced(change) && apply(field, change, field) && HEALTH_FIELDS.includes(field)) {
+    if (!isSynced(change) && apply(field, change) && HEALTH_FIELDS.includes(field)) {
+      delete merged.stamps[syncedStampKey(field)];
       // Clearing both figures hands the day back to the health store.
       merged.source = HEALTH_FIELDS.some((name) => merged[name] !== null) ? 'manual' : 'health';
     }
@@ -92,3 +109,21 @@ export const withHabitDay = (habitDays, day) => [
   ...habitDays.filter(({ date }) => date !== day.date),
   day,
 ];
+
+/**
+ * That date's record, or an empty one. A change of goal pins the old one on the day before, so a
+ * day with no record had the goal of the next day that has one.
+ */
+export const habitDayAmong = (habitDays, date, currentGoalMl) => {
+  const next = habitDays.reduce(
+    (nearest, day) => (day.date >= date && !(nearest?.date < day.date) ? day : nearest),
+    undefined,
+  );
+  return next?.date === date ? next : emptyHabitDay(date, next?.waterGoalMl ?? currentGoalMl);
+};
+
+/** The field values that flip a habit. */
+export const habitFlip = (day, habitId) => {
+  if (habitId !== 'hydration') return { [habitId]: !day[habitId] };
+  return { waterMl: day.waterGoalMl - (isHabitDone(day, habitId) ? 250 : 0) };
+};

@@ -1,5 +1,6 @@
 import { checkNumber } from './limits.js';
 import { refusal } from './refusals.js';
+import { withCommas } from './text.js';
 
 export const SESSION_TYPES = ['Strength', 'Conditioning', 'Class', 'Run', 'Mobility', 'Other'];
 export const SESSION_TYPE_LENGTH = 40;
@@ -9,6 +10,17 @@ export const SESSION_MINUTES = {
   max: 1440,
   unit: 'minutes',
   whole: true,
+};
+
+export const MOST_SESSIONS_A_DAY = 50;
+export const MOST_SESSIONS = 20_000;
+
+/** Whether a member who has this many sessions on the day, and in all, may log another. */
+export const checkRoomForSession = ({ onTheDay, inAll }) => {
+  const tooMany =
+    (onTheDay >= MOST_SESSIONS_A_DAY && `A day holds up to ${MOST_SESSIONS_A_DAY} sessions.`) ||
+    (inAll >= MOST_SESSIONS && `An account holds up to ${withCommas(MOST_SESSIONS)} sessions.`);
+  return tooMany ? refusal('limit_reached', `${tooMany} Delete one to log another.`) : null;
 };
 
 export const checkNotFuture = (date, today) =>

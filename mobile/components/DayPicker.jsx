@@ -1,16 +1,15 @@
-import { fullDate, monthName, WEEKDAYS } from '@fitness-benchmark-tracker/rules';
+import { fullDate, monthName, weekdaysFrom } from '@fitness-benchmark-tracker/rules';
 import { View } from 'react-native';
 // By sub-path: the package's root would ship its agenda and timeline too.
 import Calendar from 'react-native-calendars/src/calendar';
 import { corner, TOUCH_SIZE } from '../constants/theme';
 import { themedStyles } from '../context/ThemeContext';
+import { weekStart } from '../services/weekStart';
 import AppText from './AppText';
 import Fill from './Fill';
 import IconButton from './IconButton';
 import Row from './Row';
 import Touchable from './Touchable';
-
-const MONDAY = 1;
 
 const CALENDAR_THEME = {
   'stylesheet.calendar.main': {
@@ -46,7 +45,7 @@ const MonthHeader = ({ month, addMonth }) => (
       />
     </Row>
     <Row gap={0} aria-hidden>
-      {WEEKDAYS.map((weekday) => (
+      {weekdaysFrom(weekStart()).map((weekday) => (
         <Fill key={weekday}>
           <AppText kind="small" tone="secondary" centered inFixedShape>
             {weekday[0]}
@@ -59,12 +58,14 @@ const MonthHeader = ({ month, addMonth }) => (
 
 const Day = ({ date, state, marking, onPress }) => {
   const styles = useStyles();
-  const isChosen = Boolean(marking);
+  const { isChosen, isToday } = marking ?? {};
   return (
     <Touchable
-      aria-label={fullDate(date.dateString) + (isChosen ? ', chosen' : '')}
+      aria-label={[fullDate(date.dateString), isToday && 'today', isChosen && 'chosen']
+        .filter(Boolean)
+        .join(', ')}
       disabled={state === 'disabled'}
-      style={[styles.day, isChosen && styles.chosen]}
+      style={[styles.day, isChosen && styles.chosen, isToday && styles.today]}
       onPress={() => onPress(date)}
     >
       <AppText kind="strong" tone={isChosen ? 'onFill' : 'text'} centered inFixedShape>
@@ -74,15 +75,23 @@ const Day = ({ date, state, marking, onPress }) => {
   );
 };
 
-/** A month's calendar with the `chosen` days filled. Days outside `first` to `last` are off. */
-const DayPicker = ({ chosen, first, last, onPick }) => (
+const marksFor = (chosen, today) =>
+  Object.fromEntries(
+    [...chosen, today]
+      .filter(Boolean)
+      .map((day) => [day, { isChosen: chosen.includes(day), isToday: day === today }]),
+  );
+
+/** A month with the `chosen` days filled and `today` outlined. Days outside `first` to `last` are off. */
+const DayPicker = ({ chosen, today, first, last, onPick }) => (
   <Calendar
     current={chosen[0]}
     minDate={first}
     maxDate={last}
-    firstDay={MONDAY}
+    // The library counts from 0 for Sunday.
+    firstDay={(weekStart() + 1) % 7}
     hideExtraDays
-    markedDates={Object.fromEntries(chosen.map((day) => [day, { marked: true }]))}
+    markedDates={marksFor(chosen, today)}
     theme={CALENDAR_THEME}
     customHeader={MonthHeader}
     dayComponent={Day}
@@ -93,6 +102,7 @@ const DayPicker = ({ chosen, first, last, onPick }) => (
 const useStyles = themedStyles((theme) => ({
   day: { height: TOUCH_SIZE, margin: 1, justifyContent: 'center', borderRadius: corner.m },
   chosen: { backgroundColor: theme.button },
+  today: { borderWidth: 2, borderColor: theme.accent },
 }));
 
 export default DayPicker;

@@ -1,32 +1,48 @@
-import { HABIT_TOGGLES } from '#rules';
-import { boolean, dateTime, number, object, oneOf, orNull, string } from '../http/schemas.js';
+import { HABIT_TOGGLES, WATER_ACTIONS } from '#rules';
+import {
+  boolean,
+  dateTime,
+  listOf,
+  matching,
+  number,
+  object,
+  oneOf,
+  orNull,
+  string,
+} from '../http/schemas.js';
 
 const source = oneOf(['manual', 'health']);
 const toggles = (schema) => Object.fromEntries(HABIT_TOGGLES.map((field) => [field, schema]));
 const change = (value, optional) => object({ value, editedAt: dateTime }, optional);
 
-export const habitDay = object({
+export const habitDayFields = {
   userId: string,
   date: string,
   ...toggles(boolean),
   waterMl: number,
+  filledMl: number,
   waterGoalMl: number,
   steps: orNull(number),
   sleepMinutes: orNull(number),
   source,
   stamps: { type: 'object', additionalProperties: string },
-});
-
-export const habitChanges = {
-  ...object(
-    {},
-    {
-      ...toggles(change(boolean)),
-      waterMl: change(number),
-      waterGoalMl: change(number),
-      steps: change(orNull(number), { source }),
-      sleepMinutes: change(orNull(number), { source }),
-    },
-  ),
-  minProperties: 1,
 };
+
+export const habitDay = object(habitDayFields);
+
+export const habitChanges = object(
+  {},
+  {
+    ...toggles(change(boolean)),
+    waterMl: change(number),
+    waterGoalMl: change(number),
+    steps: change(orNull(number), { source }),
+    sleepMinutes: change(orNull(number), { source }),
+  },
+);
+
+const tapId = matching('^[\\w-]{1,36}$', 'up to 36 letters, digits or hyphens');
+
+export const waterTaps = listOf(
+  object({ id: tapId, action: oneOf(WATER_ACTIONS), editedAt: dateTime }, { ml: number }),
+);

@@ -5,7 +5,7 @@ import {
   SESSION_TYPE_LENGTH,
   sessionPosition,
 } from '#rules';
-import { enforce, found, refuse } from '../http/refuse.js';
+import { enforce, refuse } from '../http/refuse.js';
 import {
   answers,
   boolean,
@@ -60,9 +60,11 @@ export const sessionRoutes = async (app) => {
         checkSession(body, latestDayAnywhere(now)) ?? checkFilled(body.type, 'a session type'),
       );
       const fields = { ...body, id: body.id.toLowerCase(), type: body.type.trim() };
-      const stored = found(
-        await addSession(db, { ...fields, userId: member.id, createdAt: instant(now) }),
-      );
+      const stored = await addSession(db, {
+        ...fields,
+        userId: member.id,
+        createdAt: instant(now),
+      });
       return { session: stored, deleted: stored.deleted };
     },
   );
@@ -77,7 +79,8 @@ export const sessionRoutes = async (app) => {
       },
     },
     async ({ member, params }) => {
-      if (!(await deleteSession(db, member.id, params.id.toLowerCase()))) refuse('not_found');
+      const marker = { userId: member.id, id: params.id.toLowerCase() };
+      if (!(await deleteSession(db, marker, instant(clock())))) refuse('not_found');
       return {};
     },
   );

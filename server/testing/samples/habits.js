@@ -23,8 +23,13 @@ export default {
           waterMl: change(500),
           steps: { ...change(900), source: 'health' },
         },
+        waterTaps: [{ id: 'tap-1', action: 'add', ml: 250, editedAt: NOW }],
       },
     }),
+  },
+  'PUT /water-goal': {
+    outsiders: VERIFIED,
+    call: () => ({ body: { date: TODAY, waterGoalMl: 2500 } }),
   },
   'GET /challenge-sessions': {
     outsiders: VERIFIED,
