@@ -17,3 +17,4 @@ export * from './rings.js';
 export * from './sessions.js';
 export * from './streaks.js';
 export * from './text.js';
+export * from './water.js';
