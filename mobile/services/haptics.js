@@ -9,5 +9,6 @@ export const haptics = {
   select: quietly(() => Haptics.selectionAsync()),
   tick: quietly(() => Haptics.impactAsync(Haptics.ImpactFeedbackStyle.Light)),
   commit: quietly(() => Haptics.impactAsync(Haptics.ImpactFeedbackStyle.Medium)),
+  alert: quietly(() => Haptics.notificationAsync(Haptics.NotificationFeedbackType.Warning)),
   celebrate: quietly(() => Haptics.notificationAsync(Haptics.NotificationFeedbackType.Success)),
 };

@@ -12,7 +12,8 @@ import { useLoadUnit } from '../../data/units';
 import { useApi } from '../../data/api';
 import { momentText, resultText } from '../../utils/format';
 import SaveFooter from './SaveFooter';
-import ScoreFields, { useScoreFields } from './ScoreFields';
+import ScoreFields from './ScoreFields';
+import { useScoreFields } from './useScoreFields';
 import { useChangeScore } from './useChangeScore';
 
 const EarlierValues = ({ movement, scoreId }) => {
@@ -40,7 +41,7 @@ const EditScore = ({ navigation, route }) => {
   // The score as the form opened on it, which is what "unchanged" is measured against.
   const [score] = useState(() => scores.find(({ id }) => id === route.params.scoreId));
   const movement = movementById(score.movementId);
-  const fields = useScoreFields(movement, score);
+  const fields = useScoreFields(movement, { valueText: String(score.value), loadKg: score.loadKg });
   const [isDone, setDone] = useState(false);
   const change = useChangeScore(() => setDone(true));
 

@@ -1,30 +1,16 @@
-import { readNumber, scoreLimit } from '@fitness-benchmark-tracker/rules';
+import { scoreLimit } from '@fitness-benchmark-tracker/rules';
 import Card from '../../components/Card';
 import NumberField from '../../components/NumberField';
-import { allValid, useField } from '../../utils/useField';
 import LoadField from './LoadField';
-import { useLoadField } from './useLoadField';
 
-/** The state of the value and load fields. `read()` gives their figures, or shows their problems. */
-export const useScoreFields = (movement, initial) => {
-  const value = useField(String(initial.value ?? ''), (text) =>
-    readNumber(scoreLimit(movement), text),
-  );
-  const load = useLoadField(movement.weighted ? initial.loadKg : null);
-  return {
-    value,
-    load,
-    isChanged: value.isChanged || load.isChanged,
-    read: () => (allValid(value, load) ? { value: value.value, loadKg: load.value } : null),
-  };
-};
-
-const ScoreFields = ({ movement, fields, startAt, onSubmit }) => (
+/** Draws a `useScoreFields`. `aside` goes at the right of the value's label. */
+const ScoreFields = ({ movement, fields, startAt, aside, onSubmit }) => (
   <Card>
     <NumberField
       large
       autoFocus
       label={movement.unit === 'meters' ? 'Meters' : 'Reps'}
+      aside={aside}
       limit={scoreLimit(movement)}
       startAt={startAt}
       onSubmitEditing={onSubmit}

@@ -19,7 +19,8 @@ import { joinFacts, loadOf, NO_VALUE, resultText } from '../../utils/format';
 import { ownTarget } from '../../utils/program';
 import ReplaceDialog from './ReplaceDialog';
 import SaveFooter from './SaveFooter';
-import ScoreFields, { useScoreFields } from './ScoreFields';
+import ScoreFields from './ScoreFields';
+import { useScoreFields } from './useScoreFields';
 import { useSaveScore } from './useSaveScore';
 
 const ScoreForm = ({ movement, cycleId, onSaved }) => {
@@ -82,6 +83,7 @@ const ScoreForm = ({ movement, cycleId, onSaved }) => {
         <ReplaceDialog
           movement={movement}
           conflict={saving.conflict}
+          scores={me.scores}
           onReplace={saving.replace}
           onCancel={saving.keepExisting}
         />

@@ -1,0 +1,102 @@
+import { paceCount, scoreText, unitWord } from '@fitness-benchmark-tracker/rules';
+import { useWindowDimensions, View } from 'react-native';
+import AppText from '../../components/AppText';
+import { corner, PAGE_WIDTH, space } from '../../constants/theme';
+import { themedStyles, useTheme } from '../../context/ThemeContext';
+import { useClockReading } from './useClockReading';
+
+const LAST_SECONDS = 10;
+
+const AIM_NAMES = {
+  goal: 'your goal',
+  newRecord: 'a new PR',
+  record: 'your PR',
+  target: 'the target',
+};
+
+// From across a room the colour is read before the words.
+const stageOf = ({ phase, secondsLeft }) => {
+  if (phase === 'leadIn') return { words: 'Get ready', fill: 'card', tone: 'warning' };
+  if (phase === 'over') return { words: 'Time', fill: 'card', tone: 'success' };
+  return secondsLeft > LAST_SECONDS
+    ? { words: 'Go', fill: 'button', tone: 'onFill' }
+    : { words: 'Finish strong', fill: 'destructive', tone: 'onFill' };
+};
+
+/** As large as the screen allows, whatever the system's text size. */
+const Digits = ({ size, ...props }) => (
+  <AppText
+    kind="hero"
+    centered
+    allowFontScaling={false}
+    style={{ fontSize: size, lineHeight: Math.round(size * 1.22), letterSpacing: -size / 40 }}
+    {...props}
+  />
+);
+
+const Pace = ({ movement, aim, reading, size }) => {
+  const styles = useStyles();
+  const isAhead = reading.phase === 'leadIn';
+  const count = isAhead ? aim.value : paceCount(aim.value, reading);
+  return (
+    <View style={styles.pace}>
+      <AppText kind="eyebrow" tone="secondary" centered>
+        {isAhead ? 'Aim for' : 'By now'}
+      </AppText>
+      <Digits size={size}>{`${count} ${unitWord(movement, count)}`}</Digits>
+      <AppText tone="secondary" centered>
+        {`Pace for ${AIM_NAMES[aim.kind]}: ${scoreText(movement, aim.value)}`}
+      </AppText>
+    </View>
+  );
+};
+
+/** The only part that is drawn again each second. */
+const ClockFace = ({ startedAt, movement, aim, onEnd }) => {
+  const styles = useStyles();
+  const theme = useTheme();
+  const { width, height } = useWindowDimensions();
+  const reading = useClockReading(startedAt, onEnd);
+  const { words, fill, tone } = stageOf(reading);
+  const size = Math.round(Math.min(0.62 * Math.min(width, PAGE_WIDTH), (height - 300) / 2.2));
+
+  return (
+    <View role="timer" aria-label="Test clock" style={styles.face}>
+      <View style={[styles.panel, { backgroundColor: theme[fill] }]}>
+        <AppText kind="largeTitle" tone={tone} centered>
+          {words}
+        </AppText>
+        <Digits size={Math.max(size, 96)} tone={tone}>
+          {String(reading.secondsLeft)}
+        </Digits>
+        <View style={styles.track}>
+          <View
+            style={[styles.bar, { width: `${100 * reading.done}%`, backgroundColor: theme[tone] }]}
+          />
+        </View>
+      </View>
+      {aim && <Pace {...{ movement, aim, reading }} size={Math.max(Math.round(size / 3.6), 32)} />}
+    </View>
+  );
+};
+
+const useStyles = themedStyles((theme) => ({
+  face: { flexGrow: 1, gap: space.m },
+  panel: {
+    flexGrow: 1,
+    justifyContent: 'space-between',
+    padding: space.l,
+    borderRadius: corner.xl,
+    boxShadow: theme.cardShadow,
+  },
+  track: { height: 12, borderRadius: corner.pill, backgroundColor: theme.well },
+  bar: { height: 12, borderRadius: corner.pill },
+  pace: {
+    padding: space.m,
+    borderRadius: corner.xl,
+    backgroundColor: theme.card,
+    boxShadow: theme.cardShadow,
+  },
+}));
+
+export default ClockFace;
