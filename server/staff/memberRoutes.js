@@ -1,46 +1,51 @@
-import { cycleName, isVerified } from '#rules';
-import { found, refuse } from '../http/refuse.js';
+import { MEMBERSHIP_NUMBER_LENGTH, MOST_DECISIONS } from '#rules';
+import { found } from '../http/refuse.js';
 import {
   answers,
   boolean,
   listOf,
-  matching,
   number,
   object,
   oneOf,
+  orNull,
+  string,
   text,
-  uuid,
 } from '../http/schemas.js';
 import { membershipStatus, userFields } from '../membership/schemas.js';
-import { currentCycle, grantLateEntry, namedCycle } from '../program/calendar.js';
-import { lateEntry } from '../program/schemas.js';
-import { memberOfFacility, searchMembers, setMembershipStatus } from './members.js';
+import { decideMany, decideOne, noteSeenNumbers } from './decisions.js';
+import { searchPeople } from './people.js';
+import { idParams, pagingFields } from './schemas.js';
+
+const standing = oneOf(['pending', 'verified', 'rejected', 'removed']);
+const seenNumber = text(MEMBERSHIP_NUMBER_LENGTH);
+const holder = object({ id: string, name: orNull(string), email: string, membershipStatus });
 
 export const staffMemberRoutes = async (app) => {
-  const { db, clock } = app;
+  const { db } = app;
 
   app.get(
     '/members',
     {
       schema: {
-        summary: "The facility's members, searched by email, phone or membership number",
-        querystring: object(
-          {},
-          {
-            status: oneOf(['', ...membershipStatus.enum]),
-            q: text(100),
-            limit: matching('^[1-9]\\d{0,4}$', 'a whole number from 1 to 99999'),
-          },
-        ),
+        summary: "The facility's people by name, searched by name, email, phone or number",
+        querystring: object({}, { status: oneOf(['', ...membershipStatus.enum]), ...pagingFields }),
         response: answers({
-          members: listOf(object({ ...userFields, repeatedNumber: boolean })),
+          members: listOf(
+            object({ ...userFields, repeatedNumber: boolean, otherHolders: listOf(holder) }),
+          ),
+          next: orNull(string),
           total: number,
         }),
       },
     },
-    async ({ member: coach, query }) => {
-      const members = await searchMembers(db, coach.facilityId, query);
-      return { members: members.slice(0, query.limit), total: members.length };
+    async ({ member: coach, query, log }) => {
+      const limit = query.limit && Number(query.limit);
+      const page = await searchPeople(db, coach.facilityId, { ...query, limit });
+      // A database that takes no writes must not take the list away too.
+      await noteSeenNumbers(db, coach, page.members).catch((error) =>
+        log.warn({ code: error.code }, 'The numbers shown to a coach were not noted'),
+      );
+      return page;
     },
   );
 
@@ -48,38 +53,41 @@ export const staffMemberRoutes = async (app) => {
     '/members/:id',
     {
       schema: {
-        summary: 'Approve or reject a member',
-        params: object({ id: text(64) }),
-        body: object({ membershipStatus: oneOf(['verified', 'rejected']) }),
+        summary: 'Approve or reject a member; membershipNumber is the number that was checked',
+        params: idParams,
+        body: object(
+          { membershipStatus: oneOf(['verified', 'rejected']) },
+          { membershipNumber: seenNumber },
+        ),
         response: answers({ member: object(userFields) }),
       },
     },
     async ({ member: coach, params, body }) => ({
-      member: found(
-        await setMembershipStatus(db, coach.facilityId, params.id, body.membershipStatus),
-      ),
+      member: found(await decideOne(db, coach, params.id, body)),
     }),
   );
 
   app.post(
-    '/late-entries',
+    '/decisions',
     {
       schema: {
-        summary: "Let a member log a cycle's scores for the next 7 days",
-        body: object({ userId: uuid, cycleId: uuid }),
-        response: answers({ lateEntry }),
+        summary: 'Approve, reject or remove many, or undo that; answers with those it held for',
+        body: object({
+          decisions: {
+            ...listOf(
+              object({
+                id: text(64),
+                membershipNumber: orNull(seenNumber),
+                from: standing,
+                to: standing,
+              }),
+            ),
+            maxItems: MOST_DECISIONS,
+          },
+        }),
+        response: answers({ members: listOf(object(userFields)) }),
       },
     },
-    async ({ member: coach, body }) => {
-      const now = clock();
-      const member = found(await memberOfFacility(db, coach.facilityId, body.userId));
-      if (!isVerified(member)) {
-        refuse('not_verified', { reason: 'Approve this membership before granting late entry.' });
-      }
-      if (namedCycle(body.cycleId).id > currentCycle(coach, now).id) {
-        refuse('out_of_range', { reason: `${cycleName(body.cycleId)} has not started yet.` });
-      }
-      return { lateEntry: await grantLateEntry(db, body, now) };
-    },
+    async ({ member: coach, body }) => ({ members: await decideMany(db, coach, body.decisions) }),
   );
 };

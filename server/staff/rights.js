@@ -1,0 +1,46 @@
+import { PostgresAdapter } from 'kysely';
+import { isStaff, isVerified } from '#rules';
+import { atomically } from '../database/conflicts.js';
+import { found, refuse } from '../http/refuse.js';
+
+// A right is read inside the transaction that uses it, and cannot change until that commits.
+// SQLite's transactions already run one at a time, and it has no row locks.
+const onPostgres = (trx, query, lock) =>
+  trx.getExecutor().adapter instanceof PostgresAdapter ? lock(query) : query;
+
+/** The select, with its rows kept as they are until the transaction ends. */
+export const held = (trx, query) => onPostgres(trx, query, (rows) => rows.forShare());
+
+/** As `held`, for rows that this transaction will itself change. */
+export const heldToChange = (trx, query) => onPostgres(trx, query, (rows) => rows.forNoKeyUpdate());
+
+export const selectUser = (db, id) => db.selectFrom('users').selectAll().where('id', '=', id);
+
+const asCaller = (db, { id, facilityId }, { hasRight, code }, work) =>
+  atomically(db, async (trx) => {
+    const caller =
+      (await held(trx, selectUser(trx, id)).executeTakeFirst()) ?? refuse('signed_out');
+    if (!hasRight(caller) || caller.facilityId !== facilityId) refuse(code);
+    return work(trx);
+  });
+
+/** Runs `work(trx)` while `coach` is still staff of the facility that the request found them at. */
+export const asStaff = (db, coach, work) =>
+  asCaller(db, coach, { hasRight: isStaff, code: 'not_staff' }, work);
+
+/** Runs `work(trx)` while `member` is still verified at the facility that the request found. */
+export const asVerified = (db, member, work) =>
+  asCaller(db, member, { hasRight: isVerified, code: 'not_verified' }, work);
+
+/** Runs `work(trx, member)` while `coach` is staff and `userId` is verified at their facility. */
+export const asStaffOf = (db, coach, userId, work) =>
+  asStaff(db, coach, async (trx) => {
+    const ofFacility = selectUser(trx, userId.toLowerCase()).where(
+      'facilityId',
+      '=',
+      coach.facilityId,
+    );
+    const member = found(await held(trx, ofFacility).executeTakeFirst());
+    if (!isVerified(member)) refuse('not_verified', { reason: 'Approve this membership first.' });
+    return work(trx, member);
+  });
