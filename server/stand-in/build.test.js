@@ -11,8 +11,9 @@ import { prepareDemoGym } from './demoGym.js';
 
 const START = Date.parse('2027-01-06T18:00:00Z');
 
-const openStandIn = async (t) => {
+const openStandIn = async (t, options) => {
   const db = await openDatabase(await emptyDatabaseUrl());
+  await prepareDemoGym(db, START, options);
   const time = { now: START };
   const app = await buildStandIn({ db, baseClock: () => time.now });
   t.after(() => app.close());
@@ -53,8 +54,20 @@ test('the demo accounts are as described', async (t) => {
   ]) {
     const { user, facility, ...records } = await (await signIn(name)).me();
     assert.deepEqual([user.role, user.membershipStatus, facility.timeZone], state);
+    assert.match(user.name, /\S \S/);
     assert.deepEqual([records.division, records.scores], [null, []]);
   }
+});
+
+test('the crowd has every kind of member that a coach meets', async (t) => {
+  const coach = await (await openStandIn(t, { crowd: true })).signIn('coach');
+  const { members, totals } = accepted(await coach.get('/staff/roster?limit=500'));
+  assert.equal(new Set(members.map(({ name }) => name)).size, 293);
+  assert.equal(members.flatMap(({ scores }) => scores).filter(({ hidden }) => hidden).length, 1);
+  for (const total of totals.slice(0, 3))
+    assert.ok(total.not_started && total.partly_done && total.done);
+  const waiting = accepted(await coach.get('/staff/members?status=pending')).members;
+  assert.deepEqual([waiting.length, waiting.filter((each) => each.repeatedNumber).length], [13, 1]);
 });
 
 test('the demo week is open on whichever day of a year it starts', async (t) => {
