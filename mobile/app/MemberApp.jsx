@@ -10,6 +10,7 @@ import { OutboxProvider } from '../data/OutboxProvider';
 import { PreferencesProvider } from '../context/PreferencesContext';
 import { useSignOut } from '../data/account';
 import { TodayProvider } from '../context/TodayContext';
+import { UnitSync } from '../data/UnitSync';
 import MemberStack from './navigation/MemberStack';
 import ScheduledReminders from './reminders/ScheduledReminders';
 
@@ -32,7 +33,9 @@ const MemberApp = () => (
         <MeProvider fallback={<FirstLoad />}>
           <OutboxProvider>
             <HealthProvider>
-              <MemberStack />
+              <UnitSync>
+                <MemberStack />
+              </UnitSync>
               <ScheduledReminders />
             </HealthProvider>
           </OutboxProvider>
