@@ -14,10 +14,11 @@ export const PENDING = 'pending@example.com';
 export const COACH = 'coach@example.com';
 
 /** The stand-in on a free loopback port, with its clock running on from `now`. */
-export const startGym = async ({ now = NOW, databaseUrl = ':memory:', port = 0 } = {}) => {
+export const startGym = async ({ now = NOW, databaseUrl = ':memory:', port = 0, crowd } = {}) => {
   const offsetMs = Date.parse(now) - Date.now();
   const app = await buildStandIn({
     db: await openDatabase(databaseUrl),
+    crowd,
     baseClock: () => Date.now() + offsetMs,
   });
   const url = await app.listen({ host: '127.0.0.1', port });
