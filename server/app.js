@@ -20,7 +20,14 @@ import { settingsRoutes } from './settings/routes.js';
 import { staffRoutes } from './staff/routes.js';
 
 const DEFAULT_REQUESTS_PER_MINUTE = 1200;
-const REQUEST_TIMEOUT_MS = 30_000;
+const REQUEST_LIMIT_MS = 30_000;
+
+// Left alone, Node allows the headers 60 seconds, takes the longer of the two as the whole
+// request's limit, and looks only every 30 seconds.
+const arrivalLimit = (ms) => ({
+  requestTimeout: ms,
+  http: { headersTimeout: ms, connectionsCheckingInterval: Math.ceil(ms / 60) },
+});
 
 // Answers are small and repetitive. The quickest level, with no stream or thread, shrinks them
 // nearly as far for a fraction of the time and memory.
@@ -63,13 +70,15 @@ export const buildServer = ({
   db,
   clock,
   codeSender,
+  about = {},
   isStandIn = false,
+  requestLimitMs = REQUEST_LIMIT_MS,
   requestsPerMinute = DEFAULT_REQUESTS_PER_MINUTE,
   fastifyOptions,
 }) => {
   const app = Fastify({
     bodyLimit: BODY_LIMIT_BYTES,
-    requestTimeout: REQUEST_TIMEOUT_MS,
+    ...arrivalLimit(requestLimitMs),
     ajv: { customOptions: { coerceTypes: false, removeAdditional: false, verbose: true } },
     frameworkErrors: answerError,
     ...fastifyOptions,
@@ -77,6 +86,7 @@ export const buildServer = ({
   app.decorate('db', db);
   app.decorate('clock', clock);
   app.decorate('codeSender', codeSender);
+  app.decorate('about', about);
   app.decorate('isStandIn', isStandIn);
   app.setErrorHandler(answerError);
   app.setNotFoundHandler(answerUnknownRoute);

@@ -107,8 +107,8 @@ test('both servers outlast a database restart, and lose nothing', async (t) => {
 
   await cluster.restart(async () => {
     for (const server of servers) {
-      assert.ok((await server.call('GET /health')).status >= 500);
-      assert.equal((await logScore(server, member)).body.code, 'server_error');
+      assert.equal((await server.call('GET /health')).status, 503);
+      assert.equal((await logScore(server, member)).body.code, 'unavailable');
     }
   });
 

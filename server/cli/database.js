@@ -1,5 +1,6 @@
 import { existsSync } from 'node:fs';
-import { isPostgresUrl, openDatabase } from '../database/open.js';
+import { MINUTE_MS } from '#rules';
+import { COMMAND_PATIENCE_MS, isPostgresUrl, openDatabase } from '../database/open.js';
 import { readSetting } from './settings.js';
 
 /** Safe to print: a PostgreSQL address holds a password. */
@@ -11,10 +12,21 @@ export const refuseIfAbsent = (url) => {
   throw new Error(`There is no database at ${url}. Set DATABASE_URL to the one that serve uses.`);
 };
 
-export const connect = (url) =>
-  openDatabase(url).catch(({ message, code }) => {
+const explainWait = (url) => {
+  let hasExplained = false;
+  return () => {
+    if (hasExplained) return;
+    hasExplained = true;
+    const minutes = COMMAND_PATIENCE_MS / MINUTE_MS;
+    console.error(`Another process is writing to ${url}. Waiting up to ${minutes} minutes for it.`);
+  };
+};
+
+/** `name` is what the operator knows this address as. */
+export const connect = (url, name = 'DATABASE_URL') =>
+  openDatabase(url, { onLongWait: explainWait(url) }).catch(({ message, code }) => {
     // A host with several addresses fails with a code and no message.
-    throw new Error(`Cannot use DATABASE_URL (${databaseLabel(url)}): ${message || code}`);
+    throw new Error(`Cannot use ${name} (${databaseLabel(url)}): ${message || code}`);
   });
 
 export const withDatabase = async (work, { mayCreate = false } = {}) => {

@@ -1,7 +1,8 @@
 import { buildServer } from '../app.js';
 import { isDemoDatabase } from '../database/demoMark.js';
+import { connectDatabase, REQUEST_PATIENCE_MS } from '../database/open.js';
 import { kannelCodeSender } from '../texts/kannel.js';
-import { connect, databaseLabel } from './database.js';
+import { databaseLabel, withDatabase } from './database.js';
 import { loggingOptions } from './logging.js';
 import { readSetting, SETTINGS } from './settings.js';
 import { stopSignal } from './stopSignal.js';
@@ -9,6 +10,7 @@ import { stopSignal } from './stopSignal.js';
 // Longer than a hanging text gateway can hold a request, and within Docker's 10 seconds of grace.
 const DRAIN_MS = 8000;
 const IDLE_CHECK_MS = 100;
+const DISCONNECT_MS = 1000;
 
 const listen = (app, host, port) =>
   app.listen({ host, port }).catch((error) => {
@@ -27,18 +29,22 @@ const drain = async (app) => {
   clearTimeout(deadline);
 };
 
+const refuseIfDemo = async (db, url) => {
+  if (!(await isDemoDatabase(db))) return;
+  throw new Error(
+    `${databaseLabel(url)} is a demo database, whose passwords are public. Set DATABASE_URL to another.`,
+  );
+};
+
 export const serve = async () => {
   const settings = Object.fromEntries(
     Object.keys(SETTINGS).map((name) => [name, readSetting(name)]),
   );
   const database = databaseLabel(settings.DATABASE_URL);
-  const db = await connect(settings.DATABASE_URL);
+  // An upgrade may take far longer than a request is allowed, so it has a connection of its own.
+  await withDatabase(refuseIfDemo, { mayCreate: true });
+  const db = await connectDatabase(settings.DATABASE_URL, { patienceMs: REQUEST_PATIENCE_MS });
   try {
-    if (await isDemoDatabase(db)) {
-      throw new Error(
-        `${database} is a demo database, whose passwords are public. Set DATABASE_URL to another.`,
-      );
-    }
     const app = buildServer({
       db,
       clock: Date.now,
@@ -46,6 +52,7 @@ export const serve = async () => {
         gatewayUrl: settings.TEXT_GATEWAY_URL,
         callingCodes: settings.TEXT_CALLING_CODES,
       }),
+      about: { gymName: settings.GYM_NAME, supportContact: settings.SUPPORT_CONTACT },
       requestsPerMinute: settings.REQUESTS_PER_MINUTE,
       fastifyOptions: {
         ...loggingOptions(),
@@ -60,6 +67,8 @@ export const serve = async () => {
     app.log.info({ signal: await stopped }, 'draining');
     await drain(app);
     app.log.info('stopped');
+    // Whatever still waits for a sick database has no caller left, and was never acknowledged.
+    setTimeout(() => process.exit(), DISCONNECT_MS).unref();
   } finally {
     await db.destroy();
   }

@@ -2,12 +2,10 @@ import assert from 'node:assert/strict';
 import { test } from 'node:test';
 import { sql } from 'kysely';
 import { accepted, atOnce, openGym } from '../testing/gym.js';
-import { compiledOnce } from './compiledOnce.js';
 import { atomically } from './conflicts.js';
 
-const marksNamed = compiledOnce((db, { name }) =>
-  db.selectFrom('marks').selectAll().where('name', '=', name),
-);
+const marksNamed = (db, { name }) =>
+  db.selectFrom('marks').selectAll().where('name', '=', name).execute();
 const addMark = (db, name) => db.insertInto('marks').values({ name }).execute();
 
 test('simultaneous reads each get their own rows, and see every write before them', async (t) => {

@@ -1,48 +1,40 @@
 import { PostgresDialect } from 'kysely';
 import pg from 'pg';
-import { PreparingClient } from './preparingClient.js';
-import { createReadLine } from './readLine.js';
 
 const CONNECT_TIMEOUT_MS = 5000;
+const CONNECTIONS = 16;
+// The database's own limit on a statement comes first, if the database is there to apply it.
+const SILENCE_MARGIN_MS = 1000;
 
 // pg returns counts as strings. Days and instants are stored as text, so none becomes a Date.
 pg.types.setTypeParser(pg.types.builtins.INT8, Number);
 
-const createPool = (settings) => {
-  const pool = new pg.Pool({ ...settings, Client: PreparingClient });
+/** pg's own `query_timeout` would put a connection that still hangs back in the pool. */
+const dropSilentConnections = (pool, silenceMs) => {
+  const socketOf = (client) => client.connection.stream;
+  pool.on('connect', (client) => socketOf(client).on('timeout', () => socketOf(client).destroy()));
+  pool.on('acquire', (client) => socketOf(client).setTimeout(silenceMs));
+  pool.on('release', (error, client) => socketOf(client).setTimeout(0));
+};
+
+export const createDialect = (connectionString, { patienceMs }) => {
+  const pool = new pg.Pool({
+    connectionString,
+    max: CONNECTIONS,
+    connectionTimeoutMillis: CONNECT_TIMEOUT_MS,
+    // A paused database never acknowledges a goodbye, which must not keep the process alive.
+    allowExitOnIdle: true,
+    // As a statement, because connection poolers refuse it as a start-up option.
+    onConnect: (client) =>
+      client.query({
+        text: `set statement_timeout = ${patienceMs}`,
+        query_timeout: CONNECT_TIMEOUT_MS,
+      }),
+  });
   // A database restart breaks each open connection. The pool replaces them and the query in
   // flight fails by itself, but an unheard error event would end the process.
   pool.on('error', () => {});
   pool.on('connect', (client) => client.on('error', () => {}));
-  return pool;
-};
-
-// A select of no table, such as the migrator's lock, may belong to its connection.
-const isRead = (text) => text.startsWith('select ') && text.includes(' from "');
-
-/**
- * What Kysely takes for a connection. It takes a real one at its first write or `begin`, so that
- * commits wait for the disk side by side and a transaction reads its own writes.
- */
-const lease = (pool, readLine) => {
-  let own = null;
-  return {
-    query: async (text, values) => {
-      if (!own && isRead(text)) return readLine.query(text, values);
-      own ??= await pool.connect();
-      return own.query(text, values);
-    },
-    release: (isBroken) => own?.release(isBroken),
-  };
-};
-
-export const createDialect = (connectionString) => {
-  const settings = { connectionString, connectionTimeoutMillis: CONNECT_TIMEOUT_MS };
-  const [pool, readLine] = [createPool(settings), createReadLine(settings)];
-  return new PostgresDialect({
-    pool: {
-      connect: async () => lease(pool, readLine),
-      end: () => Promise.all([pool.end(), readLine.end()]),
-    },
-  });
+  dropSilentConnections(pool, patienceMs + SILENCE_MARGIN_MS);
+  return new PostgresDialect({ pool });
 };

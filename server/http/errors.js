@@ -1,5 +1,6 @@
 import { RefusalError, refusal } from '#rules';
 import { isMissingParentError } from '../database/conflicts.js';
+import { isDatabaseFault } from '../database/faults.js';
 
 export const BODY_LIMIT_BYTES = 32 * 1024;
 
@@ -60,7 +61,7 @@ export const answerError = (error, request, reply) => {
   const answer = refusalFor(error);
   // A driver's error carries the row's values in other fields, so only these two are logged.
   if (!answer) request.log.error({ code: error.code, stack: error.stack }, 'request failed');
-  const body = answer ?? refusal('server_error');
+  const body = answer ?? refusal(isDatabaseFault(error) ? 'unavailable' : 'server_error');
   return reply.code(statusOf(body.code)).send(body);
 };
 

@@ -1,7 +1,7 @@
 import { cycleName } from '#rules';
-import { atomically } from '../database/conflicts.js';
-import { found, refuse } from '../http/refuse.js';
+import { refuse } from '../http/refuse.js';
 import { currentCycle, namedCycle } from '../program/calendar.js';
+import { asStaffOf } from '../staff/rights.js';
 import { saveScore } from './save.js';
 import { asSeenByStaff } from './staffView.js';
 
@@ -19,7 +19,7 @@ const begunCycleId = (coach, wantedId, now) => {
  * A repeated `requestId` gets the score as it stands now. Its first answer could hold a figure
  * that the member has hidden since, and the PR before it is not the coach's business.
  */
-export const saveScoreForMember = (db, coach, userId, request, now) => {
+export const saveScoreForMember = (db, coach, memberId, request, now) => {
   const author = {
     marks: { enteredBy: 'coach', isUnseen: true },
     cycleId: () => begunCycleId(coach, request.cycleId, now),
@@ -29,16 +29,7 @@ export const saveScoreForMember = (db, coach, userId, request, now) => {
       existing: asSeenByStaff(existing),
     }),
   };
-  return atomically(db, async (trx) => {
-    found(
-      await trx
-        .selectFrom('users')
-        .select('id')
-        .where('id', '=', userId)
-        .where('facilityId', '=', coach.facilityId)
-        .where('membershipStatus', '=', 'verified')
-        .executeTakeFirst(),
-    );
+  return asStaffOf(db, coach, memberId, async (trx, { id: userId }) => {
     const { current } = await saveScore(trx, { userId, author, request }, now);
     return { score: asSeenByStaff(current) };
   });

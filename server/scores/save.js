@@ -1,6 +1,7 @@
 import { randomUUID } from 'node:crypto';
 import { checkScore, movementById, personalRecord, scoreInCycle } from '#rules';
 import { untilWritten } from '../database/conflicts.js';
+import { readTogether } from '../database/readTogether.js';
 import { enforce, refuse } from '../http/refuse.js';
 import { instant } from '../time.js';
 import { insertScore, revisionOfRequest, selectScoresOfMovement } from './queries.js';
@@ -24,8 +25,9 @@ const logFirstScore = (db, fields, now) =>
   });
 
 /**
- * Logs or replaces a member's score, whoever types it. The `author` gives the `marks` to store,
- * the `cycleId()` that they may write to, and the details of their `replaceQuestion(score)`.
+ * Logs or replaces a member's score, whoever types it. The `author` gives the `marks` to store, the
+ * details of their `replaceQuestion(score)`, and the `cycleId(rows)` that they may write to, where
+ * `rows` are those of any `queries` that they want read beside the scores.
  *
  * Returns the `current` score, and the `receipt` of the save that had this `requestId`. The two
  * differ when a request is repeated after the score has changed.
@@ -36,11 +38,14 @@ export const saveScore = (db, { userId, author, request }, now) => {
   enforce(checkScore(movementById(movementId), { value, loadKg }));
 
   return untilWritten(async () => {
-    const scores = await selectScoresOfMovement(db, { userId, movementId }).execute();
+    const { scores, ...rows } = await readTogether(db, {
+      scores: selectScoresOfMovement(db, { userId, movementId }),
+      ...author.queries,
+    });
     const earlier = await findEarlierSave(db, scores, requestId);
     if (earlier) return earlier;
 
-    const cycleId = await author.cycleId();
+    const cycleId = await author.cycleId(rows);
     const existing = scoreInCycle(scores, movementId, cycleId);
     if (existing && !request.replace) refuse('score_exists', author.replaceQuestion(existing));
 

@@ -17,7 +17,8 @@ export const callerOf = (app, { token, remoteAddress } = {}) => {
     return {
       status: answer.statusCode,
       headers: answer.headers,
-      body: answer.body ? answer.json() : {},
+      text: answer.body,
+      body: answer.body && /json/.test(answer.headers['content-type']) ? answer.json() : {},
     };
   };
   const send = (method, url, body, headers) => sendRaw(method, url, JSON.stringify(body), headers);
