@@ -5,7 +5,8 @@ import { hashOfFiles, ROOT, runExpo, stampMatches } from './tools.js';
 
 const OUTPUT = join(ROOT, 'web-build');
 const STAMP = join(OUTPUT, '.sources');
-const NOT_SOURCE = /^(\.|node_modules$|android$|ios$|dist$|testing$)|\.test\.jsx?$/;
+const NOT_SOURCE =
+  /^(\.|node_modules$|android$|ios$|dist$|testing$|__mocks__$|trimmed$)|\.test\.jsx?$/;
 
 const sourcesIn = (folder) =>
   readdirSync(join(ROOT, folder), { withFileTypes: true })
