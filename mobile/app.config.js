@@ -1,8 +1,8 @@
 const { withEntitlementsPlist } = require('expo/config-plugins');
 
+const { withPrivacyLink } = require('./plugins/withPrivacyLink');
 const { version } = require('./package.json');
 
-const HOME_SCREEN_NAME = 'Benchmark';
 const CHARCOAL = '#1C1C1E';
 
 // Expo's bundler marks a release with NODE_ENV, and Xcode with CONFIGURATION. Gradle says nothing
@@ -32,9 +32,12 @@ const withoutPushEntitlement = (config) =>
 module.exports = () => {
   const appId = process.env.APP_ID || 'com.example.benchmarktracker';
   const buildNumber = process.env.BUILD_NUMBER || '1';
+  const ownName = process.env.APP_NAME?.trim();
+  // The default is too long to fit under an icon.
+  const shortName = ownName || 'Benchmark';
 
   return {
-    name: 'Fitness Benchmark Tracker',
+    name: ownName || 'Fitness Benchmark Tracker',
     slug: 'fitness-benchmark-tracker',
     version,
     orientation: 'portrait',
@@ -46,7 +49,7 @@ module.exports = () => {
     ios: {
       bundleIdentifier: appId,
       buildNumber,
-      infoPlist: { CFBundleDisplayName: HOME_SCREEN_NAME },
+      infoPlist: { CFBundleDisplayName: shortName },
     },
     android: {
       package: appId,
@@ -66,7 +69,7 @@ module.exports = () => {
         'com.google.android.c2dm.permission.RECEIVE',
       ],
     },
-    web: { output: 'single', favicon: './assets/favicon.png', shortName: HOME_SCREEN_NAME },
+    web: { output: 'single', favicon: './assets/favicon.png', shortName },
     plugins: [
       // Plugins edit a file in reverse order, so the first in the list has the last word.
       withoutPushEntitlement,
@@ -92,8 +95,21 @@ module.exports = () => {
         },
       ],
       'react-native-health-connect',
-      // Health Connect needs Android 8.
-      ['expo-build-properties', { android: { minSdkVersion: 26 } }],
+      withPrivacyLink,
+      // Left to itself, this one asks for the microphone and to play in the background.
+      [
+        'expo-audio',
+        { microphonePermission: false, recordAudioAndroid: false, enableBackgroundPlayback: false },
+      ],
+      [
+        'expo-build-properties',
+        {
+          // Health Connect needs Android 8.
+          android: { minSdkVersion: 26 },
+          // An app built with Xcode 27 is stopped at launch unless it uses scenes.
+          ios: { enableSceneSupport: true },
+        },
+      ],
     ],
   };
 };

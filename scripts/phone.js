@@ -7,18 +7,23 @@ import { ensureInstalled, ROOT, spawnExpo } from './tools.js';
 
 const USAGE = `Starts the stand-in server and Expo for a phone on the same network.
 
-Usage: npm run phone -- [--host ADDRESS] [--port PORT] [--expo-port PORT]
+Usage: npm run phone -- [--host ADDRESS] [--port PORT] [--expo-port PORT] [--online]
 
   --host       This machine's IPv4 address, as the phone reaches it (default: found for you)
   --port       The stand-in's port (default: 3000)
-  --expo-port  Expo's port (default: 8081)`;
+  --expo-port  Expo's port (default: 8081)
+  --online     Let Expo reach its maker's servers. An iPhone needs this, after "npx expo login"`;
 
 const OPTIONS = {
   host: { type: 'string' },
   port: { type: 'string', default: '3000' },
   'expo-port': { type: 'string', default: '8081' },
+  online: { type: 'boolean' },
   help: { type: 'boolean' },
 };
+
+const IPHONE_NOTE =
+  'Expo Go on an iPhone needs Expo signed in: run "npx expo login", then add --online.';
 
 // Likeliest first: containers and VPNs favour the last two ranges. A public address is never
 // chosen, since the demo accounts have a known password.
@@ -59,10 +64,12 @@ const main = async () => {
   const standIn = await startStandIn({ host, port, databaseFile: join(dataFolder, 'demo.sqlite') });
 
   try {
+    if (!options.online) console.log(IPHONE_NOTE);
     const reach = host === '127.0.0.1' ? '--localhost' : '--lan';
     const expo = spawnExpo(['start', reach, '--port', String(expoPort)], {
       API_URL: standIn.url,
       REACT_NATIVE_PACKAGER_HOSTNAME: host,
+      ...(options.online && { EXPO_OFFLINE: '0' }),
     });
     // At a terminal Expo reads Ctrl-C as a key, so every way of stopping goes through its exit.
     for (const signal of ['SIGINT', 'SIGTERM']) process.on(signal, () => expo.kill(signal));
