@@ -1,13 +1,23 @@
 // Each fake has `library`, which replaces an Expo package, and controls for a test beside it.
 
+// As in the iOS keychain: an item belongs to a service, and an update keeps its accessibility.
 const secrets = new Map();
+const itemName = (key, { keychainService = 'app' } = {}) => `${keychainService}/${key}`;
+const [WHEN_UNLOCKED, WHEN_UNLOCKED_THIS_DEVICE_ONLY] = [5, 6];
 
 export const fakeSecureStore = {
   reset: () => secrets.clear(),
+  values: () => [...secrets.values()].map(({ value }) => value),
+  backedUp: () => [...secrets.values()].filter(({ access }) => access === WHEN_UNLOCKED),
   library: {
-    getItemAsync: async (key) => secrets.get(key) ?? null,
-    setItemAsync: async (key, value) => void secrets.set(key, value),
-    deleteItemAsync: async (key) => void secrets.delete(key),
+    WHEN_UNLOCKED_THIS_DEVICE_ONLY,
+    getItemAsync: async (key, options) => secrets.get(itemName(key, options))?.value ?? null,
+    setItemAsync: async (key, value, options) => {
+      const name = itemName(key, options);
+      const access = secrets.get(name)?.access ?? options?.keychainAccessible ?? WHEN_UNLOCKED;
+      secrets.set(name, { value, access });
+    },
+    deleteItemAsync: async (key, options) => void secrets.delete(itemName(key, options)),
   },
 };
 
