@@ -41,6 +41,59 @@ const importRulesFor = (folder, level) => {
   };
 };
 
+const NOT_ON_PHONES =
+  'Hermes, which runs the phone app, lacks this, though browsers and Node have it.';
+
+const MISSING_FROM_HERMES = {
+  'no-restricted-globals': [
+    'error',
+    ...['Iterator', 'FinalizationRegistry', 'Temporal'].map((name) => ({
+      name,
+      message: NOT_ON_PHONES,
+    })),
+  ],
+  'no-restricted-properties': [
+    'error',
+    ...[
+      { property: 'toSorted' },
+      ...Object.entries({
+        Array: ['fromAsync'],
+        Object: ['groupBy'],
+        Map: ['groupBy'],
+        Promise: ['try'],
+        Intl: [
+          'DisplayNames',
+          'DurationFormat',
+          'ListFormat',
+          'Locale',
+          'PluralRules',
+          'RelativeTimeFormat',
+          'Segmenter',
+        ],
+      }).flatMap(([object, properties]) => properties.map((property) => ({ object, property }))),
+    ].map((missing) => ({ ...missing, message: NOT_ON_PHONES })),
+  ],
+};
+
+const STALE_TIME_ZONE = {
+  selector: [
+    'MemberExpression[property.name=/^([gs]et(FullYear|Month|Date|Day|Hours|Minutes)|getTimezoneOffset|toLocale(Date|Time)String)$/]',
+    "NewExpression[callee.name='Date'][arguments.length>1]",
+  ].join(', '),
+  message: 'Hermes keeps the time zone that it started in. Use utils/localTime.js.',
+};
+
+const BUILT_ICON_NAME = {
+  selector: [
+    "JSXAttribute[name.name='icon']",
+    "JSXOpeningElement[name.name=/^Icon/] > JSXAttribute[name.name='name']",
+    "Property[key.name='icon']",
+  ]
+    .map((place) => `${place} :matches(TemplateLiteral, BinaryExpression[operator='+'])`)
+    .join(', '),
+  message: 'Write an icon’s name whole: the font is trimmed to the names found in the source.',
+};
+
 export default [
   { ignores: ['web-build', '.data', '**/.expo', 'mobile/dist', 'mobile/android', 'mobile/ios'] },
   ...expo,
@@ -62,9 +115,12 @@ export default [
     rules: { 'expo/no-env-var-destructuring': 'off' },
   },
   { files: ['e2e/**', 'bench/app/**'], languageOptions: { globals: globals.browser } },
-  { files: ['mobile/*.js', 'mobile/testing/**'], languageOptions: { globals: globals.node } },
   {
-    files: ['mobile/**/*.test.{js,jsx}', 'mobile/testing/**'],
+    files: ['mobile/*.js', 'mobile/{plugins,testing,__mocks__}/**'],
+    languageOptions: { globals: globals.node },
+  },
+  {
+    files: ['mobile/**/*.test.{js,jsx}', 'mobile/{testing,__mocks__}/**'],
     languageOptions: { globals: globals.jest },
   },
   {
@@ -96,4 +152,10 @@ export default [
   },
   { files: ['mobile/**'], rules: forbidImports(['**/server/**'], 'Share code through rules/.') },
   ...APP_FOLDERS.map(importRulesFor),
+  { files: ['mobile/**', 'rules/**'], ignores: ['**/*.test.*'], rules: MISSING_FROM_HERMES },
+  {
+    files: APP_FOLDERS.map((folder) => `mobile/${folder}/**`),
+    ignores: ['**/*.test.*', 'mobile/utils/localTime.js'],
+    rules: { 'no-restricted-syntax': ['error', STALE_TIME_ZONE, BUILT_ICON_NAME] },
+  },
 ];

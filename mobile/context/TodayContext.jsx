@@ -1,11 +1,10 @@
-import { deviceDay } from '@fitness-benchmark-tracker/rules';
 import { createContext, use, useEffect, useState } from 'react';
 import { onForeground } from '../services/wakeUps';
-import { localDaySpan } from '../utils/localTime';
+import { localDay, localDaySpan } from '../utils/localTime';
 
 const TodayContext = createContext(null);
 
-export const phoneDate = () => deviceDay(Date.now());
+export const phoneDate = () => localDay(Date.now());
 
 /** The phone's own date, which moves at midnight and on return to the foreground. */
 export const TodayProvider = ({ children }) => {

@@ -1,4 +1,4 @@
-import { addDays } from '@fitness-benchmark-tracker/rules';
+import { addDays, weekdayOf } from '@fitness-benchmark-tracker/rules';
 import { SchedulableTriggerInputTypes } from 'expo-notifications';
 
 import { localMoment } from '../utils/localTime';
@@ -9,6 +9,9 @@ const { DAILY, WEEKLY, DATE } = SchedulableTriggerInputTypes;
 const WEEKS_AHEAD = 26;
 
 const countTo = (last) => Array.from({ length: last }, (_, index) => index + 1);
+
+// The library counts from 1, for Sunday.
+const weekdayNumber = (day) => ((weekdayOf(day) + 1) % 7) + 1;
 
 /**
  * The triggers for a reminder at `time` on every day but `skippedDay`. A repeating trigger cannot
@@ -21,10 +24,9 @@ export const habitTriggers = (time, skippedDay, now) => {
   if (!skippedDay || daysLater(0) <= now) return [{ type: DAILY, hour, minute }];
 
   return [
-    // The library counts weekdays from 1, for Sunday.
     ...countTo(6).map((days) => ({
       type: WEEKLY,
-      weekday: daysLater(days).getDay() + 1,
+      weekday: weekdayNumber(addDays(skippedDay, days)),
       hour,
       minute,
     })),

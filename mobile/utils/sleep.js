@@ -1,6 +1,6 @@
-import { addDays, deviceDay, HOUR_MS, MINUTE_MS } from '@fitness-benchmark-tracker/rules';
+import { addDays, HOUR_MS, MINUTE_MS } from '@fitness-benchmark-tracker/rules';
 
-import { localDaySpan } from './localTime';
+import { localDay, localDaySpan } from './localTime';
 
 // A span is `{ start, end }`, in milliseconds or as dates.
 
@@ -52,7 +52,7 @@ export const withoutWaking = (session, wakingSpans) => {
 export const sleepMinutesByDay = (asleepSpans) => {
   const totals = new Map();
   for (const { wokeAt, asleepMs } of groupIntoSleeps(withoutOverlaps(asleepSpans))) {
-    const day = deviceDay(wokeAt);
+    const day = localDay(wokeAt);
     totals.set(day, (totals.get(day) ?? 0) + asleepMs);
   }
   return new Map([...totals].map(([day, ms]) => [day, Math.round(ms / MINUTE_MS)]));
