@@ -3,10 +3,14 @@ import * as SplashScreen from 'expo-splash-screen';
 import { StatusBar } from 'expo-status-bar';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { SafeAreaProvider } from 'react-native-safe-area-context';
+import BusySpinner from '../components/BusySpinner';
+import { BehindDialogs } from '../components/DialogLayer';
 import ErrorBoundary from '../components/ErrorBoundary';
 import { fontFiles } from '../constants/fontFiles';
 import { SignInProvider, useSignIn } from '../context/SignInContext';
 import { ThemeProvider } from '../context/ThemeContext';
+// Notes the time zone at launch.
+import '../utils/travelledZone';
 import MemberApp from './MemberApp';
 import AccountStack from './navigation/AccountStack';
 
@@ -28,9 +32,12 @@ const App = () => {
         <SafeAreaProvider>
           <ThemeProvider>
             <StatusBar style="auto" />
-            <SignInProvider>
-              <CurrentApp />
-            </SignInProvider>
+            <BehindDialogs>
+              <SignInProvider>
+                <CurrentApp />
+              </SignInProvider>
+            </BehindDialogs>
+            <BusySpinner />
           </ThemeProvider>
         </SafeAreaProvider>
       </GestureHandlerRootView>

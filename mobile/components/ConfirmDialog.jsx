@@ -1,25 +1,14 @@
-import { useEffect } from 'react';
-import { Keyboard, Modal, Platform, ScrollView, StyleSheet } from 'react-native';
-import { Dialog, Portal } from 'react-native-paper';
+import { ScrollView, StyleSheet } from 'react-native';
+import { Dialog } from 'react-native-paper';
 import { space } from '../constants/theme';
 import { useSingleTap } from '../utils/useSingleTap';
 import AppText from './AppText';
 import Button from './Button';
+import { DialogLayer } from './DialogLayer';
 import IconDisc from './IconDisc';
 import Row from './Row';
 
-// A browser needs a real modal, for its role, its focus trap and Escape. On iOS one would clash
-// with the spinner's, since only one can be presented at a time.
-const Layer = ({ title, onCancel, children }) =>
-  Platform.OS === 'web' ? (
-    <Modal transparent aria-label={title} onRequestClose={onCancel}>
-      {children}
-    </Modal>
-  ) : (
-    <Portal>{children}</Portal>
-  );
-
-/** Open for as long as it is rendered. */
+/** Open for as long as it is rendered. `onDismiss` is for the backdrop, Escape and system back. */
 const ConfirmDialog = ({
   icon,
   title,
@@ -29,15 +18,13 @@ const ConfirmDialog = ({
   cancelLabel = 'Cancel',
   onConfirm,
   onCancel,
+  onDismiss = onCancel,
   children,
 }) => {
-  const dismiss = useSingleTap(onCancel);
-  useEffect(() => {
-    if (Platform.OS !== 'web') Keyboard.dismiss();
-  }, []);
+  const dismiss = useSingleTap(onDismiss);
 
   return (
-    <Layer title={title} onCancel={onCancel}>
+    <DialogLayer title={title} onDismiss={onDismiss}>
       <Dialog visible style={styles.dialog} onDismiss={dismiss}>
         <ScrollView style={styles.scroll} contentContainerStyle={styles.content}>
           <IconDisc name={icon} tone={destructive ? 'danger' : 'accent'} />
@@ -61,7 +48,7 @@ const ConfirmDialog = ({
           </Row>
         </ScrollView>
       </Dialog>
-    </Layer>
+    </DialogLayer>
   );
 };
 

@@ -10,7 +10,8 @@ const Loading = ({ query: { error, isFetching, refetch }, children }) => {
   if (!error || isFetching) {
     return (
       <ActivityIndicator
-        aria-label="Loading"
+        accessible
+        accessibilityLabel="Loading"
         size="large"
         color={theme.accent}
         style={styles.spinner}

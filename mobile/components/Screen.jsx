@@ -1,25 +1,32 @@
-import { KeyboardAvoidingView, ScrollView, View } from 'react-native';
-import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { NavigationRouteContext, useScrollToTop } from '@react-navigation/native';
+import { use } from 'react';
+import { ScrollView, View } from 'react-native';
+import { useSafeAreaFrame, useSafeAreaInsets } from 'react-native-safe-area-context';
 import { PAGE_WIDTH, space } from '../constants/theme';
 import { themedStyles } from '../context/ThemeContext';
 import BusyOverlay from './BusyOverlay';
 import { RevealContext, useRevealingScroll } from './reveal';
+import { useKeyboardTop } from './useKeyboardTop';
+
+const BackToTopOnTabPress = ({ scrollRef }) => {
+  useScrollToTop(scrollRef);
+  return null;
+};
 
 /** A scrolling page. Its `footer` stays in view above the keyboard. */
 const Screen = ({ header, footer, busy, bottomClearance = 0, refreshControl, children }) => {
   const styles = useStyles();
   const insets = useSafeAreaInsets();
-  const bottom = insets.bottom + space.l;
+  const isInNavigator = use(NavigationRouteContext) !== undefined;
+  const whole = useSafeAreaFrame();
+  const keyboardTop = useKeyboardTop();
+  // On Android too: an edge-to-edge window is not resized for the keyboard.
+  const covered = keyboardTop ? Math.max(whole.y + whole.height - keyboardTop, 0) : 0;
+  const bottom = (covered > 0 ? 0 : insets.bottom) + space.l;
   const { frameRef, scrollRef, topRef, reveal } = useRevealingScroll(bottomClearance);
 
   return (
-    // Padding on Android too: an edge-to-edge window is not resized for the keyboard.
-    <KeyboardAvoidingView
-      behavior="padding"
-      keyboardVerticalOffset={footer ? -insets.bottom : 0}
-      role="main"
-      style={[styles.screen, { paddingTop: insets.top }]}
-    >
+    <View role="main" style={[styles.screen, { paddingTop: insets.top, paddingBottom: covered }]}>
       <View ref={frameRef} collapsable={false} style={styles.frame}>
         <ScrollView
           ref={scrollRef}
@@ -39,8 +46,9 @@ const Screen = ({ header, footer, busy, bottomClearance = 0, refreshControl, chi
       {footer && (
         <View style={[styles.column, styles.footer, { paddingBottom: bottom }]}>{footer}</View>
       )}
+      {isInNavigator && <BackToTopOnTabPress scrollRef={scrollRef} />}
       {busy && <BusyOverlay />}
-    </KeyboardAvoidingView>
+    </View>
   );
 };
 

@@ -1,5 +1,5 @@
 import { searchFor } from '@fitness-benchmark-tracker/rules';
-import { createContext, use, useMemo, useRef, useState } from 'react';
+import { createContext, use, useMemo, useState } from 'react';
 import { AccessibilityInfo, Platform, View } from 'react-native';
 import { Dropdown } from 'react-native-element-dropdown';
 import { corner, space, TOUCH_SIZE } from '../constants/theme';
@@ -12,9 +12,12 @@ import Icon from './Icon';
 import PickerButton from './PickerButton';
 import TextField from './TextField';
 import Touchable from './Touchable';
+import { useDropdownModal } from './useDropdownModal';
 
 // React Native has no listbox role.
 const LIST_ROLE = Platform.OS === 'web' ? 'listbox' : 'list';
+
+const UNSEEN_TEXT = { 'aria-hidden': true };
 
 const ChoiceContext = createContext(null);
 
@@ -48,8 +51,7 @@ const Option = ({ item, onLayout }) => {
 const Select = ({ label, options, value, placeholder, searchLabel, problem, checks, onChange }) => {
   const styles = useStyles();
   const theme = useTheme();
-  const dropdown = useRef(null);
-  const [isOpen, setOpen] = useState(false);
+  const { isOpen, show, hide, onKeyDown, dropdownProps } = useDropdownModal();
   const [isInline, setInline] = useState(false);
   const [query, setQuery] = useState('');
 
@@ -63,12 +65,12 @@ const Select = ({ label, options, value, placeholder, searchLabel, problem, chec
     setQuery('');
     if (Platform.OS !== 'web' && (await AccessibilityInfo.isScreenReaderEnabled()))
       setInline(!isInline);
-    else dropdown.current.open();
+    else show();
   };
 
   const choose = (chosen) => {
     setInline(false);
-    dropdown.current.close();
+    hide();
     onChange(chosen);
   };
 
@@ -86,7 +88,7 @@ const Select = ({ label, options, value, placeholder, searchLabel, problem, chec
 
   return (
     <View style={styles.select}>
-      <View>
+      <View onKeyDown={onKeyDown}>
         <PickerButton
           label={label}
           text={options.find((option) => option.value === value)?.label}
@@ -98,15 +100,17 @@ const Select = ({ label, options, value, placeholder, searchLabel, problem, chec
           {isInline && searchLabel && searchBox()}
           {isInline && matching.map((item) => <Option key={item.value} item={item} />)}
           <Dropdown
-            ref={dropdown}
+            {...dropdownProps}
+            value={value}
             data={matching}
             labelField="label"
             valueField="value"
             placeholder=""
+            selectedTextProps={UNSEEN_TEXT}
             accessibilityLabel={isOpen ? label : undefined}
             mode="modal"
             inverted={false}
-            autoScroll={false}
+            autoScroll={!searchLabel}
             dropdownPosition="bottom"
             search={Boolean(searchLabel)}
             renderInputSearch={searchBox}
@@ -115,13 +119,12 @@ const Select = ({ label, options, value, placeholder, searchLabel, problem, chec
               role: matching.length > 0 ? LIST_ROLE : 'group',
               accessibilityLabel: label,
               CellRendererComponent: Option,
-              initialNumToRender: 20,
+              // To open at the chosen row, the list must have drawn it.
+              initialNumToRender: searchLabel ? 20 : options.length,
             }}
             backgroundColor={theme.backdrop}
             style={styles.unseenTrigger}
             containerStyle={[styles.list, searchLabel && styles.clearOfKeyboard]}
-            onFocus={() => setOpen(true)}
-            onBlur={() => setOpen(false)}
           />
         </ChoiceContext>
       </View>

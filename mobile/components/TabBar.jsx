@@ -8,19 +8,26 @@ import Touchable from './Touchable';
 export const TAB_BAR_CLEARANCE = 76;
 
 const ICONS = {
-  Dashboard: 'home',
-  Benchmarks: 'trophy',
-  Habits: 'calendar-check',
-  Learn: 'school',
-  Profile: 'account',
+  Dashboard: { selected: 'home', other: 'home-outline' },
+  Benchmarks: { selected: 'trophy', other: 'trophy-outline' },
+  Habits: { selected: 'calendar-check', other: 'calendar-check-outline' },
+  Learn: { selected: 'school', other: 'school-outline' },
+  Profile: { selected: 'account', other: 'account-outline' },
 };
 
 const TabBar = ({ state, navigation, insets }) => {
   const styles = useStyles();
+  // Screens listen for this, such as to scroll to the top when their own tab is tapped.
+  const press = ({ key, name }) => {
+    const event = navigation.emit({ type: 'tabPress', target: key, canPreventDefault: true });
+    if (!event.defaultPrevented) navigation.navigate(name);
+  };
+
   return (
     <View role="navigation" style={[styles.dock, { bottom: Math.max(insets.bottom, space.m) }]}>
       <View role="tablist" style={styles.bar}>
-        {state.routes.map(({ name }, index) => {
+        {state.routes.map((route, index) => {
+          const { name } = route;
           const isSelected = index === state.index;
           const tone = isSelected ? 'accent' : 'secondary';
           return (
@@ -29,13 +36,9 @@ const TabBar = ({ state, navigation, insets }) => {
               role="tab"
               aria-selected={isSelected}
               style={styles.tab}
-              onPress={() => navigation.navigate(name)}
+              onPress={() => press(route)}
             >
-              <Icon
-                name={isSelected ? ICONS[name] : `${ICONS[name]}-outline`}
-                size={24}
-                tone={tone}
-              />
+              <Icon name={ICONS[name][isSelected ? 'selected' : 'other']} size={24} tone={tone} />
               <AppText kind="small" tone={tone} inFixedShape numberOfLines={1} adjustsFontSizeToFit>
                 {name}
               </AppText>
