@@ -4,6 +4,7 @@ import { Platform } from 'react-native';
 import { enableScreens } from 'react-native-screens';
 import { navigationThemeFor } from '../../constants/libraryThemes';
 import { useTheme } from '../../context/ThemeContext';
+import PrivacyLink from '../health/PrivacyLink';
 
 // Off by default on the web, where the keyboard would then reach the tabs that are not showing.
 if (Platform.OS === 'web') enableScreens();
@@ -28,6 +29,7 @@ const Navigation = ({ home, children }) => {
       onReady={SplashScreen.hide}
     >
       {children}
+      <PrivacyLink />
     </NavigationContainer>
   );
 };
