@@ -1,8 +1,8 @@
 import { sql } from 'kysely';
-import { cycleById, cycleOfDay, DAY_MS, LATE_ENTRY_DAYS, shiftCycle } from '#rules';
+import { cycleById, cycleOfDay, shiftCycle } from '#rules';
 import { upsert } from '../database/conflicts.js';
 import { refuse } from '../http/refuse.js';
-import { dayInZone, instant } from '../time.js';
+import { dayInZone } from '../time.js';
 
 const WEEK_COLUMNS = ['cycleId', 'benchmarkWeekStart', 'benchmarkWeekEnd'];
 
@@ -16,22 +16,26 @@ export const gymDay = ({ timeZone }, now) => {
 export const readingDay = (member, now) =>
   member.facilityId === null ? dayInZone(now, 'UTC') : gymDay(member, now);
 
-export const currentCycle = (member, now) => cycleOfDay(readingDay(member, now));
+export const currentCycle = (member, now) => cycleOfDay(gymDay(member, now));
 
 export const namedCycle = (cycleId) =>
   cycleById(cycleId) ?? refuse('not_found', { reason: 'There is no cycle with that id.' });
 
-/** A query for the rows that `calendarFrom` finishes. They pass through JSON unharmed. */
-export const movedWeeks = (db, facilityId, today) => {
-  const { id } = cycleOfDay(today);
+export const movedWeeksIn = (db, facilityId, cycleIds) => {
   const weeksIn = (table, movedBy) =>
     db
       .selectFrom(table)
       .select([...WEEK_COLUMNS, sql.lit(movedBy).as('movedBy')])
-      .where('cycleId', 'in', [id, shiftCycle(id, 1).id]);
+      .where('cycleId', 'in', cycleIds);
   return weeksIn('benchmarkWeeks', 'facility')
     .where('facilityId', '=', facilityId)
     .unionAll(weeksIn('networkWeeks', 'network'));
+};
+
+/** A query for the rows that `calendarFrom` finishes. They pass through JSON unharmed. */
+export const movedWeeks = (db, facilityId, today) => {
+  const { id } = cycleOfDay(today);
+  return movedWeeksIn(db, facilityId, [id, shiftCycle(id, 1).id]);
 };
 
 /** The cycle with its facility's week, else the network's, else the default one. */
@@ -49,24 +53,15 @@ export const calendarFrom = (weeks, today) => {
 
 /** Today at the member's gym, with this cycle and the next as that gym has scheduled them. */
 export const gymCalendar = async (db, member, now) => {
-  const today = readingDay(member, now);
+  const today = gymDay(member, now);
   return calendarFrom(await movedWeeks(db, member.facilityId, today).execute(), today);
 };
 
 export const moveBenchmarkWeek = (db, week) =>
   upsert(db, 'benchmarkWeeks', ['facilityId', 'cycleId'], week);
 
-export const openLateEntries = (db, userId, now) =>
+export const resetBenchmarkWeek = (db, key) =>
   db
-    .selectFrom('lateEntries')
-    .selectAll()
-    .where('userId', '=', userId)
-    .where('expiresAt', '>', instant(now))
-    .orderBy('cycleId')
+    .deleteFrom('benchmarkWeeks')
+    .where((eb) => eb.and(key))
     .execute();
-
-export const grantLateEntry = async (db, { userId, cycleId }, now) => {
-  const lateEntry = { userId, cycleId, expiresAt: instant(now + LATE_ENTRY_DAYS * DAY_MS) };
-  await upsert(db, 'lateEntries', ['userId', 'cycleId'], lateEntry);
-  return lateEntry;
-};

@@ -5,6 +5,9 @@ import { programInCycle } from './content.js';
 // Only figures judge a quarter, so only they have a history. Words hold for every cycle.
 const EVERY_CYCLE = '';
 
+/** `from` is 'now' or 'next'. No change starts earlier, so a past cycle never changes. */
+export const startingCycleId = (cycle, from) => shiftCycle(cycle.id, from === 'now' ? 0 : 1).id;
+
 /** Sets a field from a cycle on, in place of any change that was to follow. */
 const writeField = async (db, { fromCycleId, now, ...entry }, field, value) => {
   const key = { ...entry, field };
@@ -25,21 +28,30 @@ const writeField = async (db, { fromCycleId, now, ...entry }, field, value) => {
 };
 
 /**
- * `edit` is `{ setFor, movementId, division, fromCycleId, now }`. A field that is sent with the
- * value that it has anyway keeps following the network. Gives the names of those that changed.
+ * Those of `fields` that would change anything. The rest keep following the network. `edit` is
+ * `{ setFor, movementId, division, fromCycleId, now }`, here and below.
  */
-export const changeEntry = async (db, edit, fields) => {
+export const differingFields = async (db, edit, fields) => {
   const entryIn = async (cycleId) =>
     entryFor(await programInCycle(db, edit.setFor, cycleId), edit.movementId, edit.division);
   const ahead = [
     await entryIn(edit.fromCycleId),
     await entryIn(shiftCycle(edit.fromCycleId, 1).id),
   ];
-  const changed = Object.keys(fields).filter((field) =>
-    ahead.some((entry) => entry[field] !== fields[field]),
+  return Object.fromEntries(
+    Object.entries(fields).filter(([field, value]) =>
+      ahead.some((entry) => entry[field] !== value),
+    ),
   );
-  for (const field of changed) await writeField(db, edit, field, JSON.stringify(fields[field]));
-  return changed;
+};
+
+/** Gives the fields that changed. */
+export const changeEntry = async (db, edit, fields) => {
+  const changes = await differingFields(db, edit, fields);
+  for (const [field, value] of Object.entries(changes)) {
+    await writeField(db, edit, field, JSON.stringify(value));
+  }
+  return changes;
 };
 
 /** Has these fields of a facility's entry follow the network again. */

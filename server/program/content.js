@@ -75,6 +75,3 @@ export const targetHistory = async (db, facilityIds) => {
     return targetsFrom([...new Map(latest).values()]);
   };
 };
-
-/** Kept until GET /me reads `targetChanges`. */
-export const facilityTargets = (db, facilityId) => targetsInCycle(db, facilityId, '9');

@@ -1,4 +1,6 @@
-// The network's starting program. Targets and loads are estimates for a coach to review.
+// The network's starting program. Targets and loads are estimates for a coach to review. Past
+// quarters are judged by them, so they change only through import-program, and never here.
+// The words name no target, pace or load: the app works those out in the member's unit.
 
 export const NETWORK_PROGRAM = {
   skierg: {
@@ -14,21 +16,21 @@ export const NETWORK_PROGRAM = {
       athlete: {
         targetValue: 220,
         recommendedLoadKg: null,
-        body: 'Set the damper near 4. Stand tall, then hinge at the hips and bring the handles down past your thighs. Find a rhythm that you can hold: the target is about 2:16 per 500 m.',
+        body: 'Set the damper near 4. Stand tall, then hinge at the hips and bring the handles down past your thighs. Find a rhythm that you can hold to the end.',
         scalingNotes:
           'Sit on a box if standing is hard on your knees or back. Shorten the reach if a shoulder pinches overhead.',
       },
       pro: {
         targetValue: 270,
         recommendedLoadKg: null,
-        body: 'Set the damper from 5 to 7. Open with three short, hard pulls, then lengthen the stroke and let your body weight drive the handles. The target is about 1:51 per 500 m.',
+        body: 'Set the damper from 5 to 7. Open with three short, hard pulls, then lengthen the stroke and let your body weight drive the handles.',
         scalingNotes:
           'If your pace fades before 40 seconds, lower the damper a step and start a little slower.',
       },
       elite: {
         targetValue: 320,
         recommendedLoadKg: null,
-        body: 'Warm up with a few ten-second sprints. Reach full pace within five pulls, keep the rate high, and stay long through the last 15 seconds. The target is about 1:34 per 500 m.',
+        body: 'Warm up with a few ten-second sprints. Reach full pace within five pulls, keep the rate high, and stay long through the last 15 seconds.',
         scalingNotes: 'Lighter athletes often go further with a lower damper and a faster stroke.',
       },
     },
@@ -46,20 +48,20 @@ export const NETWORK_PROGRAM = {
       athlete: {
         targetValue: 25,
         recommendedLoadKg: 10,
-        body: 'Bend your knees and plant your feet. Keep your wrists over your elbows, about 45 degrees from your ribs. One rep every two seconds leaves time for a short rest.',
+        body: 'Bend your knees and plant your feet. Keep your wrists over your elbows, about 45 degrees from your ribs. Move at an even pace, and take one short rest if you need it.',
         scalingNotes:
-          'Choose a weight that you can press 15 times without stopping. Turn your palms inward if a shoulder complains.',
+          'Choose a weight that you can press for half a minute without stopping. Turn your palms inward if a shoulder complains.',
       },
       pro: {
         targetValue: 30,
         recommendedLoadKg: 15,
-        body: 'Pull your shoulder blades into the floor and breathe out on each press. Plan two sets, such as 18 and 12, and stop each one before a rep grinds.',
-        scalingNotes: 'Go down one dumbbell size if you cannot lock out 15 reps in a row.',
+        body: 'Pull your shoulder blades into the floor and breathe out on each press. Plan a long set and a shorter one, and stop each one before a rep grinds.',
+        scalingNotes: 'Go down one dumbbell size if your lockout fails in the first half-minute.',
       },
       elite: {
         targetValue: 35,
         recommendedLoadKg: 22.5,
-        body: 'Have a partner hand you the dumbbells and take them at the end. Touch lightly, press at once, and aim for 25 reps before your first pause.',
+        body: 'Have a partner hand you the dumbbells and take them at the end. Touch lightly, press at once, and leave your first pause as late as you can.',
         scalingNotes: 'Use the Pro Athlete load if one arm lags or your hips lift.',
       },
     },
@@ -84,14 +86,14 @@ export const NETWORK_PROGRAM = {
       pro: {
         targetValue: 40,
         recommendedLoadKg: 45,
-        body: 'Touch and go, sending your hips back before your knees bend. Breathe at the top. Ten reps every 15 seconds meets the target.',
+        body: 'Touch and go, sending your hips back before your knees bend. Breathe at the top. Settle into a rhythm early, and hold it.',
         scalingNotes:
-          'Keep the load under half of your best single lift. Take off 10 kg if your back rounds in practice.',
+          'Keep the load under half of your best single lift. Take a plate off each side if your back rounds in practice.',
       },
       elite: {
         targetValue: 45,
         recommendedLoadKg: 60,
-        body: 'The target leaves no time to put the bar down. Chalk up, use a hook or mixed grip, and finish each rep tall without leaning back.',
+        body: 'Plan not to let go of the bar. Chalk up, use a hook or mixed grip, and finish each rep tall without leaning back.',
         scalingNotes:
           'Use the Pro Athlete load if this is more than half of your best single lift.',
       },
@@ -110,20 +112,20 @@ export const NETWORK_PROGRAM = {
       athlete: {
         targetValue: 30,
         recommendedLoadKg: 12,
-        body: 'Set your feet about shoulder-width apart, toes slightly out. Sit between your heels, with your knees following your toes. Take one second down and one second up.',
+        body: 'Set your feet about shoulder-width apart, toes slightly out. Sit between your heels, with your knees following your toes. Go down and come up at the same even speed.',
         scalingNotes: 'Squat to a box, or use body weight alone, until full depth is comfortable.',
       },
       pro: {
         targetValue: 35,
         recommendedLoadKg: 16,
-        body: 'Keep your elbows tucked and your chest up. Take one breath per rep, and be at 18 by the half-minute.',
+        body: 'Keep your elbows tucked and your chest up. Take one breath per rep, and save a little for the second half.',
         scalingNotes:
           'Put small plates under your heels if your ankles limit depth. Go lighter if your chest drops.',
       },
       elite: {
         targetValue: 40,
         recommendedLoadKg: 24,
-        body: 'Come down quickly but under control, and stand all the way up each time. Ten reps every 15 seconds meets the target; rest standing if you must.',
+        body: 'Come down quickly but under control, and stand all the way up each time. Rest standing if you must.',
         scalingNotes:
           'Use the Pro Athlete load if the dumbbell drifts off your chest or your depth shortens.',
       },

@@ -22,3 +22,21 @@ export const target = object({
 });
 
 export const guide = object({ movementId, division, body: string, updatedAt: orNull(string) });
+
+const figures = { targetValue: number, recommendedLoadKg: orNull(number), isLoadTyped: boolean };
+const cycleFigures = object({ ...figures, isOwn: boolean, network: object(figures) });
+
+/** `isOwn` marks what the facility has set in place of the network's. */
+export const staffEntry = object({
+  movementId,
+  division,
+  now: cycleFigures,
+  next: cycleFigures,
+  guide: object({ body: string, scalingNotes: string, isOwn: boolean }),
+});
+
+export const staffCycle = object({
+  ...cycle.properties,
+  isOwn: boolean,
+  network: object({ benchmarkWeekStart: string, benchmarkWeekEnd: string }),
+});

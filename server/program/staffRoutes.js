@@ -1,98 +1,138 @@
 import {
-  checkBenchmarkWeek,
   checkFilled,
   checkLoad,
   checkNumber,
+  cycleOfDay,
   entryFor,
   GUIDE_LENGTH,
+  GUIDE_TEXTS,
   movementById,
   SCALING_NOTES_LENGTH,
+  shiftCycle,
+  TARGET_FIGURES,
   targetLimit,
 } from '#rules';
 import { enforce } from '../http/refuse.js';
 import {
   answers,
-  day,
   division,
+  listOf,
   movementId,
   number,
   object,
+  oneOf,
   orNull,
+  string,
   text,
 } from '../http/schemas.js';
-import { currentCycle, moveBenchmarkWeek, namedCycle } from './calendar.js';
-import { changeEntry } from './changes.js';
-import { programInCycle } from './content.js';
-import { cycle, guide, target } from './schemas.js';
+import { asStaff } from '../staff/rights.js';
+import { currentCycle, gymDay } from './calendar.js';
+import { changeEntry, resetEntry, startingCycleId } from './changes.js';
+import { guide, staffCycle, staffEntry, target } from './schemas.js';
+import { staffCycles, staffEntries } from './staffView.js';
+import { weekRoutes } from './weekRoutes.js';
 
-const entryParams = object({ movementId, division });
+const ENTRY = { movementId, division };
+const TARGET = {
+  targetValue: number,
+  recommendedLoadKg: orNull(number),
+  scalingNotes: text(SCALING_NOTES_LENGTH),
+};
+const GUIDE = { body: text(GUIDE_LENGTH) };
+const FROM = { from: { ...oneOf(['next', 'now']), default: 'next' } };
+const PARTS = { target: TARGET_FIGURES, guide: GUIDE_TEXTS };
+
+const checkFields = (movement, { targetValue, recommendedLoadKg = null, body }) =>
+  (targetValue === undefined ? null : checkNumber(targetLimit(movement), targetValue)) ??
+  checkLoad(movement, recommendedLoadKg) ??
+  (body === undefined ? null : checkFilled(body, 'the text of the guide'));
 
 export const staffProgramRoutes = async (app) => {
   const { db, clock } = app;
+  app.register(weekRoutes);
 
-  const changeNow = async (coach, params, fields) => {
-    const now = clock();
-    const fromCycleId = currentCycle(coach, now).id;
-    await changeEntry(db, { setFor: coach.facilityId, ...params, fromCycleId, now }, fields);
-    const entries = await programInCycle(db, coach.facilityId, fromCycleId);
-    return entryFor(entries, params.movementId, params.division);
+  /** One transaction, so a target never saves without its guide. Gives the entry as it then is. */
+  const editEntry = ({ member: coach, params: { movementId, division } }, from, apply) =>
+    asStaff(db, coach, async (trx) => {
+      const now = clock();
+      const cycle = currentCycle(coach, now);
+      const fromCycleId = startingCycleId(cycle, from);
+      await apply(trx, { setFor: coach.facilityId, movementId, division, fromCycleId, now });
+      return entryFor(await staffEntries(trx, coach.facilityId, cycle), movementId, division);
+    });
+
+  const change = (request, { from, ...fields }) => {
+    enforce(checkFields(movementById(request.params.movementId), fields));
+    return editEntry(request, from, (trx, edit) => changeEntry(trx, edit, fields));
   };
 
-  app.put(
-    '/benchmark-weeks/:cycleId',
+  app.get(
+    '/program',
     {
       schema: {
-        summary: "Move the facility's benchmark week within its cycle",
-        params: object({ cycleId: text(64) }),
-        body: object({ benchmarkWeekStart: day, benchmarkWeekEnd: day }),
-        response: answers({ cycle }),
-      },
-    },
-    async ({ member: { facilityId }, params: { cycleId }, body: week }) => {
-      const named = namedCycle(cycleId);
-      enforce(checkBenchmarkWeek(named, week));
-      await moveBenchmarkWeek(db, { facilityId, cycleId, ...week });
-      return { cycle: { ...named, ...week } };
-    },
-  );
-
-  app.put(
-    '/targets/:movementId/:division',
-    {
-      schema: {
-        summary: "Set the facility's own target, load and scaling notes",
-        params: entryParams,
-        body: object({
-          targetValue: number,
-          recommendedLoadKg: orNull(number),
-          scalingNotes: text(SCALING_NOTES_LENGTH),
+        summary: "The facility's targets, guides and weeks, with what is its own marked",
+        response: answers({
+          today: string,
+          cycles: listOf(staffCycle),
+          entries: listOf(staffEntry),
         }),
-        response: answers({ target }),
       },
     },
-    async ({ member, params, body }) => {
-      const movement = movementById(params.movementId);
-      enforce(
-        checkNumber(targetLimit(movement), body.targetValue) ??
-          checkLoad(movement, body.recommendedLoadKg),
-      );
-      return { target: await changeNow(member, params, body) };
+    async ({ member }) => {
+      const today = gymDay(member, clock());
+      const cycle = cycleOfDay(today);
+      return {
+        today,
+        cycles: await staffCycles(db, member.facilityId, [cycle, shiftCycle(cycle.id, 1)]),
+        entries: await staffEntries(db, member.facilityId, cycle),
+      };
     },
   );
 
-  app.put(
-    '/guides/:movementId/:division',
+  app.patch(
+    '/program/:movementId/:division',
     {
       schema: {
-        summary: "Set the facility's own guide",
-        params: entryParams,
-        body: object({ body: text(GUIDE_LENGTH) }),
-        response: answers({ guide }),
+        summary:
+          'Change only the fields sent: target and load from the next cycle or now, words at once',
+        params: object(ENTRY),
+        body: object({}, { ...TARGET, ...GUIDE, ...FROM }),
+        response: answers({ entry: staffEntry }),
       },
     },
-    async ({ member, params, body: { body } }) => {
-      enforce(checkFilled(body, 'the text of the guide'));
-      return { guide: await changeNow(member, params, { body }) };
+    async (request) => ({ entry: await change(request, request.body) }),
+  );
+
+  app.delete(
+    '/program/:movementId/:division/:part',
+    {
+      schema: {
+        summary: "Go back to the network's target and load, or its guide and scaling notes",
+        params: object({ ...ENTRY, part: oneOf(Object.keys(PARTS)) }),
+        querystring: object({}, FROM),
+        response: answers({ entry: staffEntry }),
+      },
+    },
+    async (request) => {
+      const reset = (trx, edit) => resetEntry(trx, edit, PARTS[request.params.part]);
+      return { entry: await editEntry(request, request.query.from, reset) };
     },
   );
+
+  const replaceNow = (path, summary, fields, answer) =>
+    app.put(
+      `${path}/:movementId/:division`,
+      {
+        schema: { summary, params: object(ENTRY), body: object(fields), response: answers(answer) },
+      },
+      async (request) => {
+        const entry = await change(request, { ...request.body, from: 'now' });
+        return { target: entry, guide: entry };
+      },
+    );
+
+  replaceNow('/targets', "Set the facility's own target, load and scaling notes, now", TARGET, {
+    target,
+  });
+  replaceNow('/guides', "Set the facility's own guide", GUIDE, { guide });
 };

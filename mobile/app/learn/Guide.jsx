@@ -8,18 +8,18 @@ import Icon from '../../components/Icon';
 import Loading from '../../components/Loading';
 import Row from '../../components/Row';
 import Segmented from '../../components/Segmented';
+import StatTiles from '../../components/StatTiles';
 import { DIVISION_CHOICES } from '../../constants/choices';
 import { useMe } from '../../data/me';
 import { useLoadUnit } from '../../data/units';
-import { targetText } from '../../utils/format';
 import { useGuides } from '../../data/program';
+import { targetTiles } from './targetTiles';
 
 const GuideText = ({ movement, content: { movements, guides, targets } }) => {
   const loadUnit = useLoadUnit();
   const [division, setDivision] = useState(useMe().division ?? DIVISIONS[0].id);
   const { description, standards } = movements.find(({ id }) => id === movement.id);
   const target = entryFor(targets, movement.id, division);
-  const hasLoad = target.recommendedLoadKg !== null;
 
   return (
     <>
@@ -42,8 +42,8 @@ const GuideText = ({ movement, content: { movements, guides, targets } }) => {
         value={division}
         onChange={setDivision}
       />
-      <Card label="Target" aside={hasLoad ? `Load: ${movement.loadNote}` : undefined}>
-        <AppText kind="heading">{targetText(movement, target, loadUnit)}</AppText>
+      <StatTiles tiles={targetTiles(movement, target, loadUnit)} />
+      <Card label="How to do it">
         <AppText>{entryFor(guides, movement.id, division).body}</AppText>
       </Card>
       {target.scalingNotes !== '' && (

@@ -1,113 +1,154 @@
 import {
-  checkFilled,
+  cycleName,
+  daysOfCycle,
   divisionName,
   entryFor,
   GUIDE_LENGTH,
   movementById,
-  readNumber,
   SCALING_NOTES_LENGTH,
+  shortDate,
+  TARGET_FIGURES,
   targetLimit,
 } from '@fitness-benchmark-tracker/rules';
-import { useQueryClient } from '@tanstack/react-query';
 import Button from '../../components/Button';
 import Card from '../../components/Card';
 import DetailScreen from '../../components/DetailScreen';
+import FieldNote from '../../components/FieldNote';
 import LeaveGuard from '../../components/LeaveGuard';
-import Loading from '../../components/Loading';
 import NumberField from '../../components/NumberField';
+import Segmented from '../../components/Segmented';
 import TextField from '../../components/TextField';
-import { useApi } from '../../data/api';
-import { amendCache } from '../../data/cache';
-import { allValid, checkedBy, useField } from '../../utils/useField';
-import { GUIDES, useGuides } from '../../data/program';
+import WriteNotice from '../../components/WriteNotice';
+import { hasOwn } from '../../data/program';
+import { useLoadUnit } from '../../data/units';
+import { joinFacts, targetText } from '../../utils/format';
 import LoadField from '../logging/LoadField';
-import { useLoadField } from '../logging/useLoadField';
-import { useStaffAction } from '../staff/useStaffAction';
+import { ownerMark, ResetButton } from './Ownership';
+import { useEntryForm } from './useEntryForm';
+import { waitingChange } from './waitingChange';
+import WithProgram from './WithProgram';
 
 const PROSE = { multiline: true, autoCapitalize: 'sentences', autoCorrect: true };
 
-const TargetForm = ({ heading, movement, target, guide }) => {
-  const api = useApi();
-  const cache = useQueryClient();
-  const value = useField(String(target.targetValue), (text) =>
-    readNumber(targetLimit(movement), text),
-  );
-  const load = useLoadField(target.recommendedLoadKg);
-  const notes = useField(target.scalingNotes, (text) => ({ value: text }));
-  const body = useField(
-    guide.body,
-    checkedBy((text) => checkFilled(text, 'the text of the guide')),
-  );
-  const isTargetChanged = value.value !== target.targetValue || load.isChanged || notes.isChanged;
+const STARTS = [
+  { value: 'next', label: 'From next cycle' },
+  { value: 'now', label: 'Now' },
+];
 
-  // Only what changed is saved, so that the rest keeps following the network's program.
-  const save = useStaffAction(async () => {
-    const put = async (list, changes) => {
-      const answer = await api.put(`staff/${list}/${movement.id}/${target.division}`, changes);
-      // The first entry that matches is the one in force.
-      amendCache(cache, GUIDES, (content) => ({
-        [list]: [...Object.values(answer), ...content[list]],
-      }));
-    };
-    if (isTargetChanged) {
-      await put('targets', {
-        targetValue: value.value,
-        recommendedLoadKg: load.value,
-        scalingNotes: notes.text,
-      });
-    }
-    if (body.isChanged) await put('guides', { body: body.text });
-    [value, load, notes, body].forEach((field) => field.reset());
-    return 'Saved for your facility.';
-  });
+const startText = (from, [, nextCycle]) =>
+  from === 'now' ? 'from now' : `from ${cycleName(nextCycle.id)}`;
 
-  const footer = (
+const startHint = (from, [cycle, nextCycle]) =>
+  from === 'now'
+    ? `Members have locked their ${cycleName(cycle.id)} division. Their rings change at once.`
+    : `Starts ${shortDate(daysOfCycle(nextCycle).first)}. ${cycleName(cycle.id)} keeps its target.`;
+
+const TargetCard = ({ movement, entry, cycles, form }) => {
+  const { from, fields } = form;
+  const isOwn = hasOwn(entry, 'target', from);
+  const networkTarget = targetText(movement, entry[from].network, useLoadUnit());
+  return (
+    <Card label="Target and load" aside={ownerMark(isOwn)}>
+      <Segmented label="A change starts" options={STARTS} value={from} onChange={form.setFrom} />
+      <FieldNote hint={startHint(from, cycles)} />
+      <NumberField label="Target" limit={targetLimit(movement)} {...fields.targetValue.input} />
+      {movement.weighted && <LoadField movement={movement} field={fields.recommendedLoadKg} />}
+      {isOwn && (
+        <ResetButton
+          what="target"
+          message={`It will be ${networkTarget}, ${startText(from, cycles)}.`}
+          onReset={() => form.resetPart('target')}
+        />
+      )}
+    </Card>
+  );
+};
+
+const GuideCard = ({ entry, form: { fields, resetPart } }) => (
+  <Card label="Coaching" aside={ownerMark(entry.guide.isOwn)}>
+    <TextField
+      {...PROSE}
+      label="Guide"
+      hint="Changes at once. The app adds the target, pace and load in each member’s unit."
+      maxLength={GUIDE_LENGTH}
+      {...fields.body.input}
+    />
+    <TextField
+      {...PROSE}
+      label="Scaling notes"
+      maxLength={SCALING_NOTES_LENGTH}
+      {...fields.scalingNotes.input}
+    />
+    {entry.guide.isOwn && (
+      <ResetButton
+        what="guide"
+        message="Your facility’s guide and scaling notes will be deleted."
+        onReset={() => resetPart('guide')}
+      />
+    )}
+  </Card>
+);
+
+const Outcome = ({ entry, cycles, form: { change, reset, isChanged } }) => {
+  // Another coach's later edit ends a success too, once it has been fetched.
+  const holds = ({ answer }) =>
+    !isChanged && JSON.stringify(answer?.entry) === JSON.stringify(entry);
+  const savedText = ({ from, fields }) =>
+    TARGET_FIGURES.some((name) => name in fields)
+      ? `Saved for your facility, ${startText(from, cycles)}.`
+      : 'Saved for your facility.';
+  const resetText = ({ from, part }) =>
+    `Back to the network’s ${part === 'guide' ? part : `target, ${startText(from, cycles)}`}.`;
+  return (
     <>
-      {save.outcome}
-      <Button label="Save" onPress={() => allValid(value, load, body) && save.run()} />
+      <WriteNotice write={change} saved={holds(change) && savedText(change.input)} />
+      <WriteNotice write={reset} title="Not reset" saved={holds(reset) && resetText(reset.input)} />
     </>
   );
+};
 
+const TargetForm = ({ heading, movement, entry, cycles }) => {
+  const loadUnit = useLoadUnit();
+  const form = useEntryForm(movement, entry);
+  const parts = { movement, entry, cycles, form };
+  const summary = joinFacts(
+    `Now: ${targetText(movement, entry.now, loadUnit)}`,
+    waitingChange(movement, entry, cycles[1], loadUnit),
+  );
+  const footer = (
+    <>
+      <Outcome {...parts} />
+      <Button label="Save" disabled={!form.isChanged} onPress={form.save} />
+    </>
+  );
   return (
-    <DetailScreen {...heading} busy={save.busy} footer={footer}>
-      <Card>
-        <NumberField label="Target" limit={targetLimit(movement)} {...value.input} />
-        {movement.weighted && <LoadField movement={movement} field={load} />}
-      </Card>
-      <Card>
-        <TextField {...PROSE} label="Guide" maxLength={GUIDE_LENGTH} {...body.input} />
-        <TextField
-          {...PROSE}
-          label="Scaling notes"
-          maxLength={SCALING_NOTES_LENGTH}
-          {...notes.input}
-        />
-      </Card>
-      <LeaveGuard when={isTargetChanged || body.isChanged} />
+    <DetailScreen
+      {...heading}
+      summary={summary}
+      busy={form.change.busy || form.reset.busy}
+      footer={footer}
+    >
+      <TargetCard {...parts} />
+      <GuideCard {...parts} />
+      <LeaveGuard when={form.isChanged} />
     </DetailScreen>
   );
 };
 
 const TargetEditor = ({ route: { params } }) => {
-  const query = useGuides();
   const movement = movementById(params.movementId);
   const heading = { eyebrow: divisionName(params.division), title: movement.name };
-
-  if (!query.data) {
-    return (
-      <DetailScreen {...heading}>
-        <Loading query={query} />
-      </DetailScreen>
-    );
-  }
-  const entryIn = (entries) => entryFor(entries, movement.id, params.division);
   return (
-    <TargetForm
-      heading={heading}
-      movement={movement}
-      target={entryIn(query.data.targets)}
-      guide={entryIn(query.data.guides)}
-    />
+    <WithProgram heading={heading}>
+      {({ entries, cycles }) => (
+        <TargetForm
+          heading={heading}
+          movement={movement}
+          entry={entryFor(entries, movement.id, params.division)}
+          cycles={cycles}
+        />
+      )}
+    </WithProgram>
   );
 };
 

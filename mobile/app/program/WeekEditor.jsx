@@ -1,88 +1,117 @@
-import {
-  addDays,
-  checkBenchmarkWeek,
-  cycleName,
-  daysBetween,
-  daysEndingOn,
-  daysOfCycle,
-  LONGEST_WEEK_DAYS,
-  readNumber,
-  weekDates,
-} from '@fitness-benchmark-tracker/rules';
+import { cycleName, daysEndingOn, daysOfCycle, weekDates } from '@fitness-benchmark-tracker/rules';
 import { useState } from 'react';
 import Button from '../../components/Button';
 import Card from '../../components/Card';
+import ConfirmDialog from '../../components/ConfirmDialog';
 import DayPicker from '../../components/DayPicker';
 import DetailScreen from '../../components/DetailScreen';
 import FieldNote from '../../components/FieldNote';
+import LeaveGuard from '../../components/LeaveGuard';
 import NumberField from '../../components/NumberField';
 import Segmented from '../../components/Segmented';
+import WriteNotice from '../../components/WriteNotice';
 import { useMe } from '../../data/me';
-import { useApi } from '../../data/api';
-import { useField } from '../../utils/useField';
-import { useStaffAction } from '../staff/useStaffAction';
+import { ownerMark, ResetButton } from './Ownership';
+import { useWeekForm, WEEK_LENGTH } from './useWeekForm';
+import WithProgram from './WithProgram';
 
-const LENGTH = { label: 'The week', min: 1, max: LONGEST_WEEK_DAYS, unit: 'days', whole: true };
+const OVER = 'Members will need late entry to log a score this quarter.';
 
-const WeekForm = ({ cycle, children }) => {
-  const api = useApi();
-  const { facility } = useMe();
-  const [start, setStart] = useState(cycle.benchmarkWeekStart);
-  const length = useField(
-    String(daysBetween(cycle.benchmarkWeekStart, cycle.benchmarkWeekEnd) + 1),
-    (text) => readNumber(LENGTH, text),
-  );
-  const days = length.value ?? 1;
-  const week = { benchmarkWeekStart: start, benchmarkWeekEnd: addDays(start, days - 1) };
-  const refused = checkBenchmarkWeek(cycle, week);
+const isOver = (week, today) => week.benchmarkWeekEnd < today;
 
-  const save = useStaffAction(async () => {
-    await api.put(`staff/benchmark-weeks/${cycle.id}`, week);
-    return `The ${cycleName(cycle.id)} week is now ${weekDates(week)}.`;
-  });
+const WeekCard = ({ form: { cycle, week, days, length, pick, resetWeek }, today }) => (
+  <Card label={weekDates(week)} aside={ownerMark(cycle.isOwn)}>
+    <DayPicker
+      chosen={daysEndingOn(week.benchmarkWeekEnd, days)}
+      today={today}
+      {...daysOfCycle(cycle)}
+      onPick={pick}
+    />
+    <NumberField label="Length in days" limit={WEEK_LENGTH} {...length.input} />
+    {cycle.isOwn && (
+      <ResetButton
+        what="week"
+        message={`It will be ${weekDates(cycle.network)}${
+          isOver(cycle.network, today) ? `, which is over. ${OVER}` : '.'
+        }`}
+        onReset={resetWeek}
+      />
+    )}
+  </Card>
+);
 
-  const footer = (
+const SaveWeek = ({ form, today }) => {
+  const { cycle, week, move, reset, isChanged, problem } = form;
+  const [isWarning, setWarning] = useState(false);
+  const savedText = ({ answer }) =>
+    !isChanged &&
+    answer &&
+    weekDates(answer.cycle) === weekDates(cycle) &&
+    `The ${cycleName(cycle.id)} week is now ${weekDates(cycle)}.`;
+  const save = () => {
+    setWarning(false);
+    form.save();
+  };
+  const ask = () => {
+    if (!form.length.check() || problem) return;
+    if (isOver(week, today)) setWarning(true);
+    else save();
+  };
+
+  return (
     <>
-      {save.outcome}
-      <FieldNote problem={refused?.reason} />
-      <Button label="Save week" onPress={() => length.check() && !refused && save.run()} />
+      <WriteNotice write={move} saved={savedText(move)} />
+      <WriteNotice write={reset} title="Not reset" saved={savedText(reset)} />
+      <FieldNote problem={problem} />
+      <Button label="Save week" disabled={!isChanged} onPress={ask} />
+      {isWarning && (
+        <ConfirmDialog
+          destructive
+          icon="calendar-alert"
+          title="Save a week in the past?"
+          message={`${weekDates(week)} is already over. ${OVER}`}
+          confirmLabel="Save anyway"
+          onCancel={() => setWarning(false)}
+          onConfirm={save}
+        />
+      )}
     </>
   );
+};
+
+// Both quarters' forms stay alive, so that looking at one keeps what was picked in the other.
+const WeekForms = ({ heading, program: { today, cycles } }) => {
+  const forms = [useWeekForm(cycles[0]), useWeekForm(cycles[1])];
+  const [shown, setShown] = useState(0);
+  const form = forms[shown];
+  const options = forms.map(({ cycle, isChanged }, value) => ({
+    value,
+    label: `${cycleName(cycle.id)}${isChanged && value !== shown ? ' · unsaved' : ''}`,
+  }));
 
   return (
     <DetailScreen
-      eyebrow={facility.name}
-      title="Benchmark week"
-      summary="Moving the week never removes a score."
-      busy={save.busy}
-      footer={footer}
+      {...heading}
+      busy={form.move.busy || form.reset.busy}
+      footer={<SaveWeek form={form} today={today} />}
     >
-      {children}
-      <Card label="Tap the first day" aside={weekDates(week)}>
-        <DayPicker
-          chosen={daysEndingOn(week.benchmarkWeekEnd, days)}
-          {...daysOfCycle(cycle)}
-          onPick={setStart}
-        />
-        <NumberField label="Length in days" limit={LENGTH} {...length.input} />
-      </Card>
+      <Segmented label="Quarter" options={options} value={shown} onChange={setShown} />
+      <WeekCard key={form.cycle.id} form={form} today={today} />
+      <LeaveGuard when={forms.some(({ isChanged }) => isChanged)} />
     </DetailScreen>
   );
 };
 
 const WeekEditor = () => {
-  const { cycle, nextCycle } = useMe();
-  const [cycleId, setCycleId] = useState(cycle.id);
-  const shown = cycleId === nextCycle.id ? nextCycle : cycle;
+  const heading = {
+    eyebrow: useMe().facility.name,
+    title: 'Benchmark week',
+    summary: 'Tap its first day. Moving the week never removes a score.',
+  };
   return (
-    <WeekForm key={shown.id} cycle={shown}>
-      <Segmented
-        label="Quarter"
-        options={[cycle, nextCycle].map(({ id }) => ({ value: id, label: cycleName(id) }))}
-        value={shown.id}
-        onChange={setCycleId}
-      />
-    </WeekForm>
+    <WithProgram heading={heading}>
+      {(program) => <WeekForms key={program.cycles[0].id} heading={heading} program={program} />}
+    </WithProgram>
   );
 };
 

@@ -1,4 +1,4 @@
-import { Q1, TODAY } from '../gym.js';
+import { Q1, Q2, TODAY } from '../gym.js';
 import { SIGNED_IN, STAFF } from '../outsiders.js';
 
 const ENTRY = { movementId: 'deadlift', division: 'pro' };
@@ -23,4 +23,25 @@ export default {
     outsiders: STAFF,
     call: () => ({ params: ENTRY, body: { body: 'Brace first.' } }),
   },
+  'GET /staff/program': { outsiders: STAFF },
+  'PATCH /staff/program/:movementId/:division': {
+    outsiders: STAFF,
+    call: () => ({
+      params: ENTRY,
+      body: { from: 'next', targetValue: 45, recommendedLoadKg: 50, body: 'Brace first.' },
+    }),
+  },
+  'DELETE /staff/program/:movementId/:division/:part': {
+    outsiders: STAFF,
+    call: () => ({ params: { ...ENTRY, part: 'target' }, query: { from: 'now' } }),
+  },
+  'DELETE /staff/benchmark-weeks/:cycleId': {
+    outsiders: STAFF,
+    call: () => ({ params: { cycleId: Q2 } }),
+  },
+  'GET /staff/exports/:cycleId': {
+    outsiders: STAFF,
+    call: () => ({ params: { cycleId: Q1 }, query: { unit: 'lb' } }),
+  },
+  'GET /me/export': { outsiders: SIGNED_IN, call: () => ({ query: { unit: 'lb' } }) },
 };
