@@ -3,9 +3,12 @@ import { SETTINGS } from './settings.js';
 
 export const PROGRAM = 'fitness-benchmark-tracker';
 
+// An option with no `value` is a switch.
+const optionSyntax = (flag, { value }) => (value ? `--${flag} ${value}` : `--${flag}`);
+
 const syntaxOf = ({ name, operands = [], options = {} }) => {
-  const flags = Object.entries(options).map(([flag, { value, required }]) =>
-    required ? `--${flag} ${value}` : `[--${flag} ${value}]`,
+  const flags = Object.entries(options).map(([flag, option]) =>
+    option.required ? optionSyntax(flag, option) : `[${optionSyntax(flag, option)}]`,
   );
   return [name, ...operands, ...flags].join(' ');
 };
@@ -31,7 +34,7 @@ export const overallHelp = () =>
     `Usage: ${PROGRAM} COMMAND`,
     section(
       'Commands:',
-      COMMANDS.map((command) => [syntaxOf(command), command.summary]),
+      COMMANDS.map(({ name, operands = [], summary }) => [[name, ...operands].join(' '), summary]),
     ),
     settingsSection(Object.keys(SETTINGS)),
     `For more on one command: ${PROGRAM} COMMAND --help`,
@@ -43,9 +46,9 @@ export const commandHelp = (command) =>
     `${command.summary}.\n${command.details}`,
     section(
       'Options:',
-      Object.entries(command.options ?? {}).map(([flag, { value, about }]) => [
-        `--${flag} ${value}`,
-        about,
+      Object.entries(command.options ?? {}).map(([flag, option]) => [
+        optionSyntax(flag, option),
+        option.about,
       ]),
     ),
     settingsSection(command.settings),

@@ -6,7 +6,10 @@ import { commandHelp, overallHelp, PROGRAM, usageOf } from './help.js';
 const readArguments = (command, args) => {
   const wrongUse = (problem) => new Error(`${problem}\nUsage: ${usageOf(command)}`);
   const { operands = [], options = {} } = command;
-  const known = Object.keys(options).map((name) => [name, { type: 'string' }]);
+  const known = Object.entries(options).map(([name, { value }]) => [
+    name,
+    { type: value ? 'string' : 'boolean' },
+  ]);
   let parsed;
   try {
     const help = { type: 'boolean', short: 'h' };
@@ -29,6 +32,11 @@ const readArguments = (command, args) => {
   if (positionals.length > operands.length) {
     const extra = positionals[operands.length];
     throw wrongUse(`“${extra}” was not expected. Put quotes around a value that has spaces.`);
+  }
+  for (const [name, { choices }] of Object.entries(options)) {
+    if (choices && name in values && !choices.includes(values[name])) {
+      throw wrongUse(`--${name} is “${values[name]}”. Use ${choices.join(' or ')}.`);
+    }
   }
   return parsed;
 };

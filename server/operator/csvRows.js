@@ -1,19 +1,19 @@
 import { createReadStream } from 'node:fs';
 import { buffer } from 'node:stream/consumers';
 import Papa from 'papaparse';
+import { unescaped } from '../exports/csv.js';
 
-const LIMIT_MB = 1;
-const LIMIT_BYTES = LIMIT_MB * 1024 * 1024;
+const MB = 1024 * 1024;
 
 export const DELIMITERS = [',', ';', '\t', '|'];
 
-export const readCsvText = async (file) => {
+export const readCsvText = async (file, limitMb = 1) => {
   // `end` is inclusive, so this reads one byte past the limit and no more.
-  const bytes = await buffer(createReadStream(file, { end: LIMIT_BYTES })).catch(({ code }) => {
+  const bytes = await buffer(createReadStream(file, { end: limitMb * MB })).catch(({ code }) => {
     throw new Error(`${file} cannot be read (${code}). Give the path of a CSV file.`);
   });
-  if (bytes.length > LIMIT_BYTES) {
-    throw new Error(`${file} is over the limit of ${LIMIT_MB} MB. Import it in parts.`);
+  if (bytes.length > limitMb * MB) {
+    throw new Error(`${file} is over the limit of ${limitMb} MB. Import it in parts.`);
   }
   try {
     return new TextDecoder('utf-8', { fatal: true }).decode(bytes);
@@ -24,13 +24,17 @@ export const readCsvText = async (file) => {
 
 // Cells pasted from the web carry non-breaking and zero-width spaces.
 const tidy = (cell) =>
-  cell
-    .replace(/[\u200b\ufeff]/g, '')
-    .replace(/\s+/g, ' ')
+  unescaped(cell.replace(/[\u200b\ufeff]/g, '').trim())
+    .replace(/[^\S\n]+/g, ' ')
     .trim()
     .normalize();
 
-/** The rows that hold anything, each with the line of the file on which it starts. */
+const onOneLine = (cell) => cell.replace(/[ \n]+/g, ' ');
+
+/**
+ * The rows that hold anything, each with the line of the file on which it starts. `paragraphs` are
+ * its `cells` with their line breaks kept.
+ */
 export const csvRows = (text, delimiter) => {
   const source = text.replace(/\r+\n|\r/g, '\n');
   const rows = [];
@@ -40,8 +44,10 @@ export const csvRows = (text, delimiter) => {
     delimiter,
     newline: '\n',
     step: ({ data, errors, meta: { cursor } }) => {
-      const cells = data.map(tidy);
-      if (cells.some(Boolean)) rows.push({ line, cells, hasBadQuotes: errors.length > 0 });
+      const paragraphs = data.map(tidy);
+      const cells = paragraphs.map(onOneLine);
+      const hasBadQuotes = errors.length > 0;
+      if (cells.some(Boolean)) rows.push({ line, cells, paragraphs, hasBadQuotes });
       line += source.slice(start, cursor).split('\n').length - 1;
       start = cursor;
     },

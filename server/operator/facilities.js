@@ -1,6 +1,7 @@
 import { randomUUID } from 'node:crypto';
 import { folded, searchFor } from '#rules';
 import { atomically } from '../database/conflicts.js';
+import { readPlaceName } from './facilityColumns.js';
 
 const SUGGESTIONS = 10;
 
@@ -39,14 +40,14 @@ export const findFacility = async (db, typed) => {
 export const saveFacilities = (db, rows) =>
   atomically(db, async (trx) => {
     const stored = await trx.selectFrom('facilities').selectAll().execute();
-    const unlisted = new Map(stored.map((facility) => [facilityKey(facility), facility]));
+    const leftOut = new Map(stored.map((facility) => [facilityKey(facility), facility]));
     const outcome = { added: [], updated: [], unchanged: [] };
 
     for (const row of rows) {
-      const known = unlisted.get(facilityKey(row));
-      unlisted.delete(facilityKey(row));
+      const known = leftOut.get(facilityKey(row));
+      leftOut.delete(facilityKey(row));
       const active = row.active ?? known?.active ?? true;
-      const facility = { ...row, active, id: known?.id ?? randomUUID() };
+      const facility = { id: randomUUID(), ...known, ...row, active };
       if (!known) {
         await trx.insertInto('facilities').values(facility).execute();
         outcome.added.push(facility);
@@ -57,5 +58,35 @@ export const saveFacilities = (db, rows) =>
         outcome.unchanged.push(facility);
       }
     }
-    return { ...outcome, unlisted: [...unlisted.values()] };
+    // The store reviewer's facility is in no operator's file.
+    return { ...outcome, leftOut: [...leftOut.values()].filter(({ listed }) => listed) };
+  });
+
+/** Its id stays, so its members, weeks and targets do. `typed` has a new name, city or state. */
+export const renameFacility = (db, currentName, typed) =>
+  atomically(db, async (trx) => {
+    const before = await findFacility(trx, currentName);
+    const changes = Object.entries(typed).map(([field, text]) => {
+      const tidied = text.replace(/\s+/g, ' ').trim().normalize();
+      const { value, problem } = tidied ? readPlaceName(tidied) : { problem: 'is empty.' };
+      if (problem) throw new Error(`The new ${field} ${problem}`);
+      return [field, value];
+    });
+    if (changes.length === 0) throw new Error('Give a new --name, --city or --state.');
+
+    const after = { ...before, ...Object.fromEntries(changes) };
+    const others = await trx
+      .selectFrom('facilities')
+      .selectAll()
+      .where('id', '!=', before.id)
+      .execute();
+    const holder = others.find((other) => facilityKey(other) === facilityKey(after));
+    if (holder)
+      throw new Error(`${facilityLabel(holder)} is another facility. Rename that one first.`);
+    await trx
+      .updateTable('facilities')
+      .set(Object.fromEntries(changes))
+      .where('id', '=', before.id)
+      .execute();
+    return { before, after };
   });

@@ -2,7 +2,7 @@ import assert from 'node:assert/strict';
 import { test } from 'node:test';
 import { openDatabase } from '../database/open.js';
 import { emptyDatabaseUrl } from '../testing/database.js';
-import { findFacility, saveFacilities } from './facilities.js';
+import { findFacility, renameFacility, saveFacilities } from './facilities.js';
 
 const AUSTIN = { name: 'Downtown', city: 'Austin', state: 'TX', timeZone: 'America/Chicago' };
 const BOSTON = { name: 'Downtown', city: 'Boston', state: 'MA', timeZone: 'America/New_York' };
@@ -31,14 +31,14 @@ test('a known facility keeps its id and takes the new spelling, zone and state',
   const changed = { ...PARK, name: 'CANON PARK', timeZone: 'America/Phoenix', active: false };
   const { updated } = await saveFacilities(db, [changed]);
   assert.equal(updated.length, 1);
-  assert.deepEqual(await stored(db), [{ ...changed, id }]);
+  assert.deepEqual(await stored(db), [{ ...changed, id, listed: true }]);
 });
 
 test('what the rows leave unsaid stays as it was', async (t) => {
   const db = await databaseWith(t, [{ ...AUSTIN, active: false }, BOSTON]);
   const before = await stored(db);
-  const { unlisted } = await saveFacilities(db, [AUSTIN]);
-  assert.deepEqual(unlisted, [before[1]]);
+  const { leftOut } = await saveFacilities(db, [AUSTIN]);
+  assert.deepEqual(leftOut, [before[1]]);
   assert.deepEqual(await stored(db), before);
 });
 
@@ -60,4 +60,18 @@ test('suggests a near name but never picks it, and finds one that is not open ye
   const db = await databaseWith(t, [PARK, { ...AUSTIN, active: false }]);
   await assert.rejects(findFacility(db, 'Park'), /Did you mean:\n {2}Cañon Park, Denver, CO/);
   assert.equal((await findFacility(db, 'Downtown')).active, false);
+});
+
+test('a renamed facility keeps its id, and cannot take another’s place', async (t) => {
+  const db = await databaseWith(t, [AUSTIN, PARK]);
+  const [austin, park] = await stored(db);
+  await renameFacility(db, 'downtown', { name: ' Second  Street ' });
+  const rename = (changes) => renameFacility(db, 'Cañon Park', changes);
+  await assert.rejects(
+    rename({ name: 'second street', city: 'Austin', state: 'tx' }),
+    /is another facility/,
+  );
+  await assert.rejects(rename({ name: ' ' }), /new name is empty/);
+  await assert.rejects(rename({}), /Give a new --name/);
+  assert.deepEqual(await stored(db), [{ ...austin, name: 'Second Street' }, park]);
 });

@@ -1,14 +1,9 @@
-const TEXT_LENGTH = 100;
+import { textReader } from './cells.js';
+
 const YES = ['yes', 'y', 'true', '1', 'active', 'open'];
 const NO = ['no', 'n', 'false', '0', 'inactive', 'closed'];
 
-// Each reader gives `{ value }` or `{ problem }`, which ends a sentence that names the column.
-
-const readText = (cell) => {
-  if (cell.length > TEXT_LENGTH) return { problem: `is over ${TEXT_LENGTH} characters.` };
-  if (/[\p{Cc}\ufffd]/u.test(cell)) return { problem: 'has an unreadable character. Retype it.' };
-  return { value: cell };
-};
+export const readPlaceName = textReader(100);
 
 // Intl also takes "EST" and "-05:00", which ignore daylight saving and would be an hour out.
 const readTimeZone = (cell) => {
@@ -28,32 +23,33 @@ const readActive = (cell) => {
   return { value: YES.includes(word) };
 };
 
-/** `headings` are in lower case, with only their letters. */
-export const COLUMNS = [
+export const FACILITY_COLUMNS = [
   {
     field: 'name',
     label: 'name',
-    headings: ['name', 'facility', 'facilityname', 'gym', 'gymname', 'locationname'],
-    read: readText,
+    heading: /^(name|facility|facilityname|gym|gymname|locationname)$/,
+    read: readPlaceName,
+    isRequired: true,
   },
-  { field: 'city', label: 'city', headings: ['city', 'town'], read: readText },
-  { field: 'state', label: 'state', headings: ['state', 'stateprovince'], read: readText },
+  { field: 'city', label: 'city', heading: /^(city|town)$/, read: readPlaceName, isRequired: true },
+  {
+    field: 'state',
+    label: 'state',
+    heading: /^(state|stateprovince)$/,
+    read: readPlaceName,
+    isRequired: true,
+  },
   {
     field: 'timeZone',
     label: 'time zone',
-    headings: ['timezone', 'tz', 'ianatimezone', 'timezoneiana'],
+    heading: /^(timezone|tz|ianatimezone|timezoneiana)$/,
     read: readTimeZone,
+    isRequired: true,
   },
   {
     field: 'active',
     label: 'active',
-    headings: ['active', 'isactive', 'activeyn', 'activeyesno', 'status'],
+    heading: /^(active|isactive|activeyn|activeyesno|status)$/,
     read: readActive,
-    isOptional: true,
   },
 ];
-
-export const columnHeaded = (cell) => {
-  const letters = cell.toLowerCase().replace(/\P{L}/gu, '');
-  return COLUMNS.find(({ headings }) => headings.includes(letters));
-};
