@@ -24,7 +24,7 @@ test('a gateway that refuses, queues, drops or hangs gives a clear error until i
 
 test('texts go to +1 numbers unless TEXT_CALLING_CODES says otherwise', async (t) => {
   const site = await prepareSite(t);
-  const abroad = { ...MEMBER, phone: '+447700900123' };
+  const abroad = { ...MEMBER, phone: '+447400123456' };
   const { body } = await (await site.serve()).call('POST /auth/signup', { body: abroad });
   assert.match(body.reason, /start with \+1\./);
   assert.deepEqual(site.gateway.texts, []);

@@ -54,9 +54,31 @@ test('remove-staff and set-phone take effect on a running server', async (t) => 
   assert.equal((await server.call('GET /me', member)).body.code, 'signed_out');
   assert.equal((await enterCode(site, server, halfDone, MEMBER.phone)).body.code, 'expired_code');
 
-  const challenge = await accepted(signIn(server, MEMBER));
-  const signedIn = await accepted(enterCode(site, server, challenge, '+15125550177'));
+  const open = await accepted(signIn(server, MEMBER));
+  const signedIn = await accepted(enterCode(site, server, open, '+15125550177'));
   assert.equal(signedIn.userId, member.userId);
+});
+
+test('a reviewer signs in with no text, unlock lifts a lock, and the settings reach /about', async (t) => {
+  const about = { GYM_NAME: 'Iron Works', SUPPORT_CONTACT: 'help@example.com' };
+  const site = await prepareSite(t, about);
+  const server = await site.serve();
+  const printed = await succeeded(site.run('add-reviewer'));
+  const [email, password, code] = [...printed.matchAll(/^\w+: +(\S+)$/gm)].map(([, each]) => each);
+
+  for (let guess = 0; guess < 5; guess += 1) await signIn(server, { email, password: 'nope' });
+  assert.equal((await signIn(server, { email, password })).status, 429);
+  await succeeded(site.run('unlock', email));
+  const { challengeId } = await accepted(signIn(server, { email, password }));
+  const body = { challengeId, code };
+  await accepted(
+    logScore(server, await accepted(server.call('POST /auth/verify-code', { body })), {
+      value: 30,
+    }),
+  );
+  assert.deepEqual(site.gateway.texts, []);
+
+  assert.deepEqual(Object.values(await accepted(server.call('GET /about'))), Object.values(about));
 });
 
 test('serve has no demo accounts, switches or fixed code', async (t) => {

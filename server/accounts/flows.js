@@ -1,59 +1,118 @@
 import { checkEmail, checkNewPassword, cleanEmail } from '#rules';
 import { atomically } from '../database/conflicts.js';
+import { networkOf } from '../http/network.js';
 import { enforce, refuse } from '../http/refuse.js';
-import { findChallenge, judgeCode, spendChallenge, startChallenge } from './challenges.js';
-import { judgeGuess, lockKey } from './lock.js';
-import { readPhone } from './phone.js';
+import { findOpenCode, judgeCode, orEarlierAnswer, sendCode, spendCode } from './codes.js';
+import { judgeGuess, locksOf, refuseIfLocked } from './lock.js';
+import { phoneEnding, phoneInFull, readPhone, readStoredPhone } from './phone.js';
 import { hashPassword, isPassword } from './secrets.js';
-import { issueToken, signOutEverywhere } from './tokens.js';
-import { createUser, refuseIfTaken, updateUser, userByEmail } from './users.js';
+import { claimedToken, issueToken, makeRoomForToken, signOutEverywhere } from './tokens.js';
+import {
+  createUser,
+  hasEnded,
+  refuseIfTaken,
+  updateUser,
+  userByEmail,
+  userByPhone,
+} from './users.js';
 
 // Sign-up, sign-in and reset each end in a texted code, and `verifyCode` finishes all three.
 
-const accountFor = async (db, email) => (await userByEmail(db, email)) ?? refuse('unknown_email');
+const accountByEmail = async ({ db, clock }, email) => {
+  const user = await userByEmail(db, email);
+  return user && !hasEnded(user, clock()) ? user : refuse('unknown_email');
+};
 
-const challengeFor = (purpose, { id, email, phone }) => ({ purpose, userId: id, email, phone });
+const accountByPhone = async ({ db, codeSender }, phone) =>
+  (await userByPhone(db, readStoredPhone(phone, codeSender.callingCodes))) ??
+  refuse('unknown_email', { reason: 'No account uses that number. Check it, or sign up.' });
+
+export const checkPassword = async ({ db, clock }, request, user) => {
+  const locks = locksOf({ userId: user.id }, networkOf(request));
+  await refuseIfLocked(db, locks, clock());
+  const isRight = await isPassword(user.passwordHash, request.body.password);
+  await judgeGuess(db, locks, clock(), { isRight, wrongCode: 'wrong_password' });
+};
+
+/** Where the text went, for someone who has given the password. A reviewer gets none. */
+export const sentToOwner = (user) => (user.reviewCodeHash ? null : phoneEnding(user.phone, 4));
 
 export const signUp = async (app, request) => {
   const { email, password, phone } = request.body;
   enforce(checkEmail(email) ?? checkNewPassword(password));
-  const contact = {
+  const account = {
     email: cleanEmail(email),
     phone: readPhone(phone, app.codeSender.callingCodes),
   };
-  await refuseIfTaken(app.db, contact);
-  const passwordHash = await hashPassword(password);
-  return startChallenge(app, request, { purpose: 'signup', ...contact, passwordHash });
+  await refuseIfTaken(app.db, account);
+  return {
+    challengeId: await sendCode(app, request, {
+      purpose: 'signup',
+      account,
+      newPassword: password,
+    }),
+    sentTo: phoneInFull(account.phone),
+  };
 };
 
+/**
+ * The phone can stand in for a mistyped or forgotten email. A reset has no such way in: numbers
+ * are reissued, and the next holder would need nothing else.
+ */
 export const signIn = async (app, request) => {
-  const user = await accountFor(app.db, request.body.email);
-  await judgeGuess(app.db, lockKey({ userId: user.id }), app.clock(), {
-    isRight: await isPassword(user.passwordHash, request.body.password),
-    wrongCode: 'wrong_password',
-  });
-  return startChallenge(app, request, challengeFor('signin', user));
+  const { email, phone } = request.body;
+  if ((email === undefined) === (phone === undefined)) {
+    refuse('invalid_input', { reason: 'Give either email or phone.' });
+  }
+  const account = await (phone === undefined
+    ? accountByEmail(app, email)
+    : accountByPhone(app, phone));
+  await checkPassword(app, request, account);
+  return {
+    challengeId: await sendCode(app, request, { purpose: 'signin', account }),
+    sentTo: sentToOwner(account),
+  };
 };
 
-export const startReset = async (app, request) =>
-  startChallenge(app, request, challengeFor('reset', await accountFor(app.db, request.body.email)));
+export const startReset = async (app, request) => {
+  const account = await accountByEmail(app, request.body.email);
+  // A reviewer's code never changes, so it must not be enough without the password.
+  if (account.reviewCodeHash) {
+    refuse('invalid_input', { reason: 'A review account cannot be reset. Ask for a new one.' });
+  }
+  return {
+    challengeId: await sendCode(app, request, { purpose: 'reset', account }),
+    sentTo: phoneEnding(account.phone, 2),
+  };
+};
 
-export const verifyCode = async ({ db, clock }, { body }) => {
-  const now = clock();
-  const challenge = await findChallenge(db, body.challengeId, now);
-  const isReset = challenge.purpose === 'reset';
+const claimOf = ({ challengeId, requestId }) => requestId && `${challengeId} ${requestId}`;
+
+/** What `verifyCode` answered to these two ids, if it has. */
+export const earlierAnswer = ({ db, clock }, { body }) =>
+  claimOf(body) && claimedToken(db, claimOf(body), clock());
+
+const tradeCodeForToken = async (app, request) => {
+  const { body } = request;
+  const open = await findOpenCode(app, request, ['signup', 'signin', 'reset']);
+  const isReset = open.purpose === 'reset';
   // Checked first, so that a short password does not use up the code.
   if (isReset) enforce(checkNewPassword(body.newPassword ?? ''));
-  await judgeCode(db, challenge, body, now);
+  await judgeCode(app, open, body);
   const passwordHash = isReset ? await hashPassword(body.newPassword) : null;
 
-  return atomically(db, async (trx) => {
-    await spendChallenge(trx, challenge);
-    const userId = challenge.userId ?? (await createUser(trx, challenge, now));
+  return atomically(app.db, async (trx) => {
+    const now = app.clock();
+    await spendCode(trx, open);
+    const userId = open.userId ?? (await createUser(trx, open, now));
     if (isReset) {
       await updateUser(trx, userId, { passwordHash });
       await signOutEverywhere(trx, userId);
     }
-    return { token: await issueToken(trx, userId, now), userId };
+    await makeRoomForToken(trx, userId);
+    return { token: await issueToken(trx, userId, now, claimOf(body)), userId };
   });
 };
+
+export const verifyCode = (app, request) =>
+  orEarlierAnswer(tradeCodeForToken(app, request), () => earlierAnswer(app, request));

@@ -1,8 +1,10 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
+import { setTimeout as sleep } from 'node:timers/promises';
 import { DAY_MS, MINUTE_MS } from '#rules';
 import { accepted, atOnce, openGym, PASSWORD, refused, tally } from '../testing/gym.js';
 import { askForCode, enterCode, finishFlow, newcomer, withWrongCode } from '../testing/signIn.js';
+import { memberForToken, TOKENS_AN_ACCOUNT, issueToken } from './tokens.js';
 
 const NEW_PASSWORD = 'another long password';
 
@@ -33,6 +35,7 @@ test('each mistake in a sign-up or sign-in has its own refusal, and sends no tex
     [{ phone: '555-0100' }, 400, 'invalid_input', /area code/],
     [{ phone: '310-0100' }, 400, 'invalid_input', /area code/],
     [{ phone: '+44 7700 900123' }, 400, 'invalid_input', /\+1/],
+    [{ challengeId: '1' }, 400, 'invalid_input', /UUID/],
     [{ role: 'staff' }, 400, 'invalid_input', /role/],
   ]) {
     refused(await gym.stranger.post('/auth/signup', { ...newcomer(), ...fields }), ...refusal);
@@ -118,9 +121,68 @@ test('signing out ends that token at once, and no other', async (t) => {
 test('a token lives on while it is used, and ends after a year without use', async (t) => {
   const gym = await openGym(t);
   const [regular, absent] = [await gym.addMember(), await gym.addMember()];
-  for (const days of [300, 65]) {
-    gym.clock.advance(days * DAY_MS);
-    accepted(await regular.get('/me'));
-  }
+  gym.clock.advance(300 * DAY_MS);
+  accepted(await regular.get('/me'));
+  // The answer does not wait for the renewal.
+  const expiries = gym.db.selectFrom('tokens').select('expiresAt').distinct();
+  while ((await expiries.execute()).length < 2) await sleep(5);
+  gym.clock.advance(65 * DAY_MS);
+  accepted(await regular.get('/me'));
   refused(await absent.get('/me'), 401, 'signed_out');
+});
+
+test('a look-up neither waits for a renewal nor fails with it', async (t) => {
+  const { db, clock, addMember } = await openGym(t);
+  const { id, token } = await addMember();
+  let failRenewal;
+  const renewal = new Promise((_, reject) => (failRenewal = reject));
+  const stuck = { set: () => stuck, where: () => stuck, execute: () => renewal };
+  const updateTable = t.mock.method(db, 'updateTable', () => stuck);
+  const lookUp = async () => (await memberForToken(db, token, clock() + 40 * DAY_MS)).id;
+
+  assert.deepEqual([await lookUp(), await lookUp()], [id, id]);
+  assert.equal(updateTable.mock.callCount(), 1);
+  failRenewal(new Error('The disk is full.'));
+  await sleep(0);
+  assert.equal(await lookUp(), id);
+  assert.equal(updateTable.mock.callCount(), 2);
+});
+
+test('one sign-in too many ends the stalest of that account', async (t) => {
+  const gym = await openGym(t);
+  const [member, bystander] = [await gym.addMember(), await gym.addMember()];
+  gym.clock.advance(MINUTE_MS);
+  await atOnce(TOKENS_AN_ACCOUNT - 2, () => issueToken(gym.db, member.id, gym.clock()));
+  const signIn = () => finishFlow(gym, 'signin', { email: member.email, password: PASSWORD });
+  const lastThatFits = await signIn();
+  accepted(await member.get('/me'));
+
+  const newest = await signIn();
+  refused(await member.get('/me'), 401, 'signed_out');
+  for (const caller of [lastThatFits, newest, bystander]) accepted(await caller.get('/me'));
+});
+
+test('the phone and password sign in where the email is lost, and the phone alone does nothing', async (t) => {
+  const gym = await openGym(t);
+  // A number from before numbers were checked for being real.
+  const { email } = await gym.addMember({ phone: '+17700900123', email: 'typo@exmaple.com' });
+  const signIn = (body) => gym.stranger.post('/auth/signin', { password: PASSWORD, ...body });
+  const member = await finishFlow(gym, 'signin', { phone: '770 090 0123', password: PASSWORD });
+  assert.equal(accepted(await member.get('/me')).user.email, 'typo@exmaple.com');
+
+  refused(await signIn({ phone: '7700900123', password: 'nope' }), 401, 'wrong_password');
+  refused(await signIn({ phone: '5125550142' }), 401, 'unknown_email', /that number/);
+  refused(await signIn({}), 400, 'invalid_input', /either/);
+  refused(await signIn({ email, phone: '7700900123' }), 400, 'invalid_input', /either/);
+  refused(await gym.stranger.post('/auth/reset', { phone: '7700900123' }), 400, 'invalid_input');
+});
+
+test('an answer says where the text went, in no more digits than the caller has earned', async (t) => {
+  const gym = await openGym(t);
+  const { email } = await gym.addMember();
+  const sentTo = async (flow, body) =>
+    accepted(await gym.stranger.post(`/auth/${flow}`, body)).sentTo;
+  assert.equal(await sentTo('signup', newcomer()), '(512) 555-0100');
+  assert.match(await sentTo('signin', { email, password: PASSWORD }), /^\D+ 0001$/);
+  assert.match(await sentTo('reset', { email }), /^\D+ 01$/);
 });

@@ -1,33 +1,52 @@
-import { countText, MINUTE_MS } from '#rules';
+import { HOUR_MS, MINUTE_MS } from '#rules';
 import { refuse } from '../http/refuse.js';
-import { addToCounter, counterKey } from './counters.js';
+import {
+  addToCounter,
+  clearCounter,
+  counter,
+  fullUntil,
+  refuseUntil,
+  waitText,
+} from './counters.js';
 
-const WRONG_GUESSES = 5;
-const LOCK_MS = 15 * MINUTE_MS;
+const FROM_ONE_NETWORK = { limit: 5, windowMs: 15 * MINUTE_MS };
+// Twice what one network can guess in an hour, so a lone guesser never shuts the owner out.
+const FROM_EVERYWHERE = { limit: 50, windowMs: HOUR_MS };
 
-/** A sign-up has no account yet, so its guesses count against the phone that it claims. */
-export const lockKey = ({ userId, phone }) => counterKey('lock', userId ?? phone);
+const TOO_MANY = 'Too many attempts.';
+const WRONG = { wrong_password: 'That password is wrong.', wrong_code: 'That code is wrong.' };
 
-export const refuseUntil = (lockedUntil, now, cause = 'Too many attempts.') => {
-  const wait = countText(Math.ceil((Date.parse(lockedUntil) - now) / MINUTE_MS), 'minute');
-  refuse('too_many_attempts', { reason: `${cause} Wait ${wait}, then try again.`, lockedUntil });
+/**
+ * The counters that a guess from `network` goes on: the guesser's, then the account's ceiling.
+ * A sign-up has no account yet, so its guesses count against the phone that it claims.
+ */
+export const locksOf = ({ userId, phone }, network) => [
+  counter(FROM_ONE_NETWORK, userId ?? phone, 'guesses', network),
+  counter(FROM_EVERYWHERE, userId ?? phone, 'guesses'),
+];
+
+/** A read, to run before anything costly. `judgeGuess` has the last word. */
+export const refuseIfLocked = async (db, locks, now) => {
+  const lockedUntil = await fullUntil(db, locks, now);
+  if (lockedUntil) refuseUntil(lockedUntil, now, TOO_MANY);
 };
 
 /**
- * Gives the verdict on a guess. Right and wrong guesses pass through the same statement, so of
- * any number sent at once, only those ahead of the fifth wrong one learn anything.
+ * Gives the verdict on a guess. Right and wrong guesses pass through the same statements, so of
+ * any number sent at once, only those ahead of the last wrong one allowed learn anything.
  */
-export const judgeGuess = async (db, key, now, { isRight, wrongCode }) => {
+export const judgeGuess = async (db, locks, now, { isRight, wrongCode }) => {
   const step = isRight ? 0 : 1;
-  const { count, expiresAt } = await addToCounter(db, {
-    key,
-    step,
-    limit: WRONG_GUESSES,
-    windowMs: LOCK_MS,
-    now,
-  });
-  if (count - step >= WRONG_GUESSES) refuseUntil(expiresAt, now);
-  if (!isRight) refuse(wrongCode, count === WRONG_GUESSES && { lockedUntil: expiresAt });
+  let lockedUntil;
+  for (const lock of locks) {
+    const { count, expiresAt } = await addToCounter(db, lock, step, now);
+    if (count - step >= lock.limit) refuseUntil(expiresAt, now, TOO_MANY);
+    if (count === lock.limit) lockedUntil = expiresAt;
+  }
+  if (isRight) return;
+  if (!lockedUntil) refuse(wrongCode);
+  refuse(wrongCode, { reason: `${WRONG[wrongCode]} ${waitText(lockedUntil, now)}`, lockedUntil });
 };
 
-export const refuseIfLocked = (db, key, now) => judgeGuess(db, key, now, { isRight: true });
+/** The ceiling stays, or each of the owner's sign-ins would hand a guesser a fresh allowance. */
+export const forgetMistakes = (db, [guessersLock]) => clearCounter(db, guessersLock);

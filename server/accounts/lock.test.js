@@ -1,6 +1,8 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
+import argon2 from '@node-rs/argon2';
 import { HOUR_MS, MINUTE_MS } from '#rules';
+import { unlock } from '../operator/accounts.js';
 import { callerOf } from '../testing/caller.js';
 import { accepted, atOnce, openGym, PASSWORD, refused, tally } from '../testing/gym.js';
 import { askForCode, enterCode, finishFlow, newcomer, withWrongCode } from '../testing/signIn.js';
@@ -15,19 +17,20 @@ const withAccount = async (t) => {
   };
 };
 
-test('five wrong passwords or codes lock the account for 15 minutes, and guessing on adds none', async (t) => {
+test('five wrong passwords or codes lock the guesser out for 15 minutes, and guessing on adds none', async (t) => {
   const gym = await withAccount(t);
   assert.deepEqual(tally(await atOnce(3, () => gym.signIn('nope'))), { wrong_password: 3 });
-  const challenge = await askForCode(gym, 'signin', { email: gym.email, password: PASSWORD });
-  refused(await enterCode(gym, withWrongCode(challenge)), 401, 'wrong_code');
+  const open = await askForCode(gym, 'signin', { email: gym.email, password: PASSWORD });
+  refused(await enterCode(gym, withWrongCode(open)), 401, 'wrong_code');
   const { lockedUntil } = refused(
-    await enterCode(gym, withWrongCode(challenge)),
+    await enterCode(gym, withWrongCode(open)),
     401,
     'wrong_code',
+    /^That code is wrong. Wait 15 minutes/,
   );
   assert.equal(Date.parse(lockedUntil), gym.clock() + 15 * MINUTE_MS);
 
-  refused(await enterCode(gym, challenge), 429, 'too_many_attempts', /15 minutes/);
+  refused(await enterCode(gym, open), 429, 'too_many_attempts', /15 minutes/);
   refused(await gym.stranger.post('/auth/reset', { email: gym.email }), 429, 'too_many_attempts');
   gym.clock.advance(15 * MINUTE_MS - 1);
   for (const password of ['nope', PASSWORD]) {
@@ -36,6 +39,66 @@ test('five wrong passwords or codes lock the account for 15 minutes, and guessin
   }
   gym.clock.advance(1);
   accepted(await gym.signIn(PASSWORD));
+});
+
+const from = (gym, host) => ({
+  ...gym,
+  stranger: callerOf(gym.app, { remoteAddress: `192.0.2.${host}` }),
+});
+
+const guessFiveTimes = ({ stranger, email }) =>
+  atOnce(5, () => stranger.post('/auth/signin', { email, password: 'nope' }));
+
+test('the fifth wrong password says to wait, not to reset', async (t) => {
+  const gym = await withAccount(t);
+  await atOnce(4, () => gym.signIn('nope'));
+  const { reason } = refused(await gym.signIn('nope'), 401, 'wrong_password');
+  assert.equal(reason, 'That password is wrong. Wait 15 minutes, then try again.');
+});
+
+test('someone who keeps guessing and asking for resets never keeps the owner out elsewhere', async (t) => {
+  const gym = await withAccount(t);
+  const { email } = gym;
+  // Passwords are not the point here, and each real check takes tens of milliseconds.
+  t.mock.method(argon2, 'verify', async (_, typed) => typed === PASSWORD);
+  for (let quarterHours = 0; quarterHours < 12; quarterHours += 1) {
+    await atOnce(12, () => gym.stranger.post('/auth/reset', { email }));
+    await guessFiveTimes(gym);
+    refused(await gym.signIn(PASSWORD), 429, 'too_many_attempts');
+    await finishFlow(from(gym, 1), 'signin', { email, password: PASSWORD });
+    await finishFlow(from(gym, 1), 'reset', { email }, { newPassword: PASSWORD });
+    gym.clock.advance(15 * MINUTE_MS);
+  }
+});
+
+test('guesses from many networks stop at 50, until an hour passes or the operator unlocks', async (t) => {
+  const gym = await withAccount(t);
+  t.mock.method(argon2, 'verify', async (_, typed) => typed === PASSWORD);
+  for (const reopen of [() => gym.clock.advance(HOUR_MS), () => unlock(gym.db, gym.email)]) {
+    const answers = await atOnce(12, (host) => guessFiveTimes(from(gym, host)));
+    assert.deepEqual(tally(answers.flat()), { wrong_password: 50, too_many_attempts: 10 });
+    refused(await gym.signIn(PASSWORD), 429, 'too_many_attempts', /60 minutes/);
+    await reopen();
+    await finishFlow(from(gym, 1), 'signin', { email: gym.email, password: PASSWORD });
+  }
+});
+
+test("one member's lock does not touch the others on their Wi-Fi", async (t) => {
+  const gym = await withAccount(t);
+  await guessFiveTimes(gym);
+  await finishFlow(gym, 'signin', { email: (await gym.addMember()).email, password: PASSWORD });
+});
+
+test('a request that a limit refuses runs no password hash', async (t) => {
+  const gym = await withAccount(t);
+  const [hash, verify] = ['hash', 'verify'].map((name) => t.mock.method(argon2, name).mock);
+  const signUps = await atOnce(15, () => gym.stranger.post('/auth/signup', newcomer()));
+  assert.deepEqual(tally(signUps), { ok: 10, too_many_attempts: 5 });
+  assert.equal(hash.callCount(), 10);
+
+  await guessFiveTimes(gym);
+  assert.deepEqual(tally(await guessFiveTimes(gym)), { too_many_attempts: 5 });
+  assert.equal(verify.callCount(), 5);
 });
 
 test('a finished sign-in forgets earlier mistakes', async (t) => {
@@ -52,13 +115,13 @@ test('of 30 simultaneous guesses, five are judged', async (t) => {
   assert.deepEqual(tally(passwords), { wrong_password: 5, too_many_attempts: 25 });
   refused(await gym.signIn(PASSWORD), 429, 'too_many_attempts');
 
-  const challenges = [
+  const signUps = [
     await askForCode(gym, 'signup', newcomer()),
     await askForCode(gym, 'signup', newcomer()),
   ];
-  const codes = await atOnce(30, (index) => enterCode(gym, withWrongCode(challenges[index % 2])));
+  const codes = await atOnce(30, (index) => enterCode(gym, withWrongCode(signUps[index % 2])));
   assert.deepEqual(tally(codes), { wrong_code: 5, too_many_attempts: 25 });
-  refused(await enterCode(gym, challenges[0]), 429, 'too_many_attempts');
+  refused(await enterCode(gym, signUps[0]), 429, 'too_many_attempts');
 });
 
 test('60 members on one Wi-Fi all sign up at once', async (t) => {
@@ -70,39 +133,4 @@ test('60 members on one Wi-Fi all sign up at once', async (t) => {
   });
   assert.deepEqual(tally(answers), { ok: 60 });
   assert.ok(new Set(gym.texts.map(({ code }) => code)).size > 50);
-});
-
-test("a phone gets 10 unanswered texts an hour, and a stranger's resets do not block sign-in", async (t) => {
-  const gym = await withAccount(t);
-  const reset = () => gym.stranger.post('/auth/reset', { email: gym.email });
-  assert.deepEqual(tally(await atOnce(15, reset)), { ok: 10, too_many_attempts: 5 });
-  assert.equal(gym.texts.length, 10);
-  accepted(await gym.signIn(PASSWORD));
-  gym.clock.advance(HOUR_MS);
-  accepted(await reset());
-});
-
-test('a network gets 200 unanswered texts an hour, however many addresses it has', async (t) => {
-  const gym = await openGym(t);
-  const members = await atOnce(21, () => gym.addMember());
-  const resetFrom = (remoteAddress, { email }) =>
-    callerOf(gym.app, { remoteAddress }).post('/auth/reset', { email });
-  const answers = await atOnce(200, (index) =>
-    resetFrom(`2001:db8::${index + 1}`, members[index % 20]),
-  );
-  assert.deepEqual(tally(answers), { ok: 200 });
-
-  const turnedAway = await atOnce(10, () => resetFrom('2001:db8::ffff', members[20]));
-  assert.deepEqual(tally(turnedAway), { too_many_attempts: 10 });
-  accepted(await resetFrom('192.0.2.1', members[20]));
-});
-
-test('a text that cannot be sent says so, and does not count', async (t) => {
-  const gym = await withAccount(t);
-  const outage = t.mock.method(gym.codeSender, 'send', () => Promise.reject(new Error('down')));
-  for (let each = 0; each < 11; each += 1) {
-    refused(await gym.stranger.post('/auth/reset', { email: gym.email }), 503, 'text_failed');
-  }
-  outage.mock.restore();
-  accepted(await gym.stranger.post('/auth/reset', { email: gym.email }));
 });

@@ -1,4 +1,5 @@
 import assert from 'node:assert/strict';
+import { randomUUID } from 'node:crypto';
 import { test } from 'node:test';
 import { sql } from 'kysely';
 import { DAY_MS } from '#rules';
@@ -10,13 +11,21 @@ import { askForCode, enterCode, finishFlow, newcomer } from '../testing/signIn.j
 import { allRows } from '../testing/tables.js';
 import { removeExpiredRows } from './sweep.js';
 
-const TABLES_ABOUT_NO_MEMBER = ['benchmarkWeeks', 'facilities', 'guides', 'marks', 'targets'];
+const TABLES_ABOUT_NO_MEMBER = [
+  'benchmarkWeeks',
+  'facilities',
+  'healthProbes',
+  'marks',
+  'networkWeeks',
+  'programChanges',
+];
 
 const filledTables = (rows) => Object.keys(rows).filter((table) => rows[table].length > 0);
 
 test('deleting an account leaves no row about it in any table, and frees email and phone', async (t) => {
   const gym = await openGym(t);
   const [coach, bystander] = [await gym.addCoach(), await gym.addMember()];
+  const awayCoach = await gym.addCoach({ facilityId: gym.away.id });
   accepted(await bystander.log(30));
   const before = await allRows(gym.db);
 
@@ -29,6 +38,10 @@ test('deleting an account leaves no row about it in any table, and frees email a
     const isRecord = route.access === 'verified' || caller === coach;
     if (isRecord) accepted(await callRoute(caller, route, calls[route.name]));
   }
+  accepted(
+    await member.post('/membership-requests', { facilityId: gym.away.id, membershipNumber: 'B-1' }),
+  );
+  accepted(await awayCoach.get('/staff/members'));
   await gym.stranger.post('/auth/signin', { email: member.email, password: 'nope' });
   const during = await allRows(gym.db);
   const unused = Object.keys(during).filter(
@@ -45,11 +58,38 @@ test('deleting an account leaves no row about it in any table, and frees email a
   // What remains is the count of texts sent from a network address, which names no member.
   const { counters, ...after } = await allRows(gym.db);
   assert.deepEqual(
-    counters.map(({ key }) => key),
-    [during.codeChallenges[0].textAddressKey],
+    counters.map(({ subject }) => subject),
+    [null],
   );
   assert.deepEqual({ ...after, counters: [] }, before);
   await finishFlow(gym, 'signup', { ...contact, password: PASSWORD });
+});
+
+test('a coach who has approved members and entered scores leaves no row either', async (t) => {
+  const gym = await openGym(t);
+  const [coach, member] = [
+    await gym.addCoach(),
+    await gym.addMember({ membershipStatus: 'pending' }),
+  ];
+  accepted(await coach.get('/staff/members'));
+  accepted(await coach.patch(`/staff/members/${member.id}`, { membershipStatus: 'verified' }));
+  const score = { requestId: randomUUID(), movementId: 'deadlift', value: 30 };
+  accepted(await coach.post(`/staff/members/${member.id}/scores`, score));
+
+  accepted(await coach.delete('/me'));
+  const everything = JSON.stringify(await allRows(gym.db));
+  for (const trace of [coach.id, coach.email, coach.phone]) assert.ok(!everything.includes(trace));
+  assert.equal((await member.me()).scores[0].value, 30);
+});
+
+test('a phone whose token is dead can learn whether the account is', async (t) => {
+  const gym = await openGym(t);
+  const [leaver, stayer] = [await gym.addMember(), await gym.addMember()];
+  accepted(await leaver.delete('/me'));
+  accepted(await stayer.post('/auth/signout'));
+  refused(await stayer.delete('/me'), 401, 'signed_out');
+  const ask = async ({ id }) => accepted(await gym.stranger.get(`/accounts/${id}`));
+  assert.deepEqual([await ask(leaver), await ask(stayer)], [{ exists: false }, { exists: true }]);
 });
 
 test('saves that race an account deletion leave nothing behind and cause no fault', async (t) => {

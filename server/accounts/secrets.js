@@ -16,6 +16,5 @@ export const fingerprint = (secret) => hash('sha256', secret, 'base64url');
 
 export const randomCode = () => String(randomInt(10 ** CODE_LENGTH)).padStart(CODE_LENGTH, '0');
 
-/** Keyed by the challenge's id, which is never stored, so a stolen row cannot be guessed offline. */
-export const hashCode = (challengeId, code) =>
-  createHmac('sha256', challengeId).update(code).digest('base64url');
+/** Under a key that is never stored, such as a code's id, a stolen row cannot be guessed offline. */
+export const keyedHash = (key, text) => createHmac('sha256', key).update(text).digest('base64url');

@@ -1,11 +1,9 @@
 import { randomUUID } from 'node:crypto';
 import { cleanEmail, DEFAULT_WATER_GOAL_ML } from '#rules';
-import { atomically, insertIfAbsent } from '../database/conflicts.js';
+import { insertIfAbsent } from '../database/conflicts.js';
 import { refuse } from '../http/refuse.js';
 import { instant } from '../time.js';
-import { PURPOSES, textsKey } from './challenges.js';
-import { clearCounters } from './counters.js';
-import { lockKey } from './lock.js';
+import { clearCountersOf } from './counters.js';
 
 const userWhere = (db, column, value) =>
   db.selectFrom('users').selectAll().where(column, '=', value).executeTakeFirst();
@@ -34,17 +32,28 @@ export const createUser = async (db, { email, phone, passwordHash }, now) => {
 export const updateUser = (db, id, fields) =>
   db.updateTable('users').set(fields).where('id', '=', id).execute();
 
+/**
+ * Reads the account and keeps other writers off it until the transaction ends. It is an update
+ * because that waits for, and then sees, a change under way on both databases.
+ */
+export const holdUser = (trx, id) =>
+  trx
+    .updateTable('users')
+    .set((user) => ({ signInVersion: user.ref('signInVersion') }))
+    .where('id', '=', id)
+    .returningAll()
+    .executeTakeFirst();
+
 /** Rows that name the user's id go by cascade; these others know only the email or the phone. */
-export const deleteUser = (db, { id, email, phone }) =>
-  atomically(db, async (trx) => {
-    await trx.deleteFrom('users').where('id', '=', id).execute();
-    await trx
-      .deleteFrom('codeChallenges')
-      .where((row) => row.or([row('email', '=', email), row('phone', '=', phone)]))
-      .execute();
-    await clearCounters(trx, [
-      lockKey({ userId: id }),
-      lockKey({ phone }),
-      ...PURPOSES.map((purpose) => textsKey({ purpose, phone })),
-    ]);
-  });
+export const deleteUser = async (trx, user) => {
+  await trx.deleteFrom('users').where('id', '=', user.id).execute();
+  await trx
+    .deleteFrom('codeChallenges')
+    .where((row) => row.or([row('email', '=', user.email), row('phone', '=', user.phone)]))
+    .execute();
+  await clearCountersOf(trx, user);
+};
+
+/** A store reviewer's account stops working at its end, whether or not it has been swept away. */
+export const hasEnded = ({ reviewEndsAt }, now) =>
+  reviewEndsAt !== null && reviewEndsAt <= instant(now);

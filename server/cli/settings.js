@@ -1,7 +1,7 @@
 import { isIP } from 'node:net';
 import { homedir } from 'node:os';
 import { isAbsolute, join, resolve } from 'node:path';
-import { getCountries, getCountryCallingCode } from 'libphonenumber-js/min';
+import { countriesOf } from '../accounts/phone.js';
 import { isPostgresUrl } from '../database/open.js';
 
 // A reader throws the rest of a sentence that starts with the setting's name. The two addresses
@@ -47,11 +47,16 @@ const readGatewayUrl = (text) => {
 };
 
 const readCallingCodes = (text) => {
-  const known = getCountries().map((country) => getCountryCallingCode(country));
-  const codes = listed(text).map((code) => code.replace(/^\+/, ''));
-  const isValid = codes.length > 0 && codes.every((code) => known.includes(code));
-  must(isValid, `must list country calling codes, like 1 or 1,44, not “${text}”.`);
-  return codes;
+  const places = listed(text).map((place) => place.replace(/^\+/, '').toUpperCase());
+  const isValid = places.length > 0 && places.every((place) => countriesOf(place).length > 0);
+  must(isValid, `must list calling codes or countries, like 1 or 1,44 or US,PR, not “${text}”.`);
+  return places;
+};
+
+const oneLine = (longest) => (text) => {
+  must(text.length <= longest, `must be at most ${longest} characters, not ${text.length}.`);
+  must(!/\p{Cc}/u.test(text), 'must be one line of text.');
+  return text || undefined;
 };
 
 const isAddressOrRange = (text) => {
@@ -88,8 +93,16 @@ export const SETTINGS = {
     read: readGatewayUrl,
   },
   TEXT_CALLING_CODES: {
-    about: 'The country calling codes that may be texted, like 1,44 (default: 1)',
+    about: 'Where texts may go, like 1,44 or US,PR (default: 1, the US and Canada)',
     read: (text) => readCallingCodes(text || '1'),
+  },
+  GYM_NAME: {
+    about: "The gym's name, for the privacy notice and the texts (default: none)",
+    read: oneLine(60),
+  },
+  SUPPORT_CONTACT: {
+    about: 'An email, phone number or web address where members get help (default: none)',
+    read: oneLine(200),
   },
   TRUST_PROXY: {
     about: 'The proxies whose X-Forwarded-For is believed, like loopback (default: none)',

@@ -29,6 +29,8 @@ test('reads values as operators write them', () => {
   assert.equal(read('DATABASE_URL', 'postgresql://gym@db/gym'), 'postgresql://gym@db/gym');
   assert.equal(read('PORT', ' 8080 '), 8080);
   assert.deepEqual(read('TEXT_CALLING_CODES', '+1, 44'), ['1', '44']);
+  assert.deepEqual(read('TEXT_CALLING_CODES', 'us pr'), ['US', 'PR']);
+  assert.equal(read('GYM_NAME', ' Iron Works '), 'Iron Works');
   assert.deepEqual(read('TRUST_PROXY', 'loopback, 10.0.0.0/24,::1'), [
     'loopback',
     '10.0.0.0/24',
@@ -39,7 +41,8 @@ test('reads values as operators write them', () => {
 for (const [name, fix, values] of [
   ['PORT', /0 to 65535/, ['http', '65536', '-1', '80.5', '1e3']],
   ['REQUESTS_PER_MINUTE', /whole number from 1/, ['0', 'lots']],
-  ['TEXT_CALLING_CODES', /like 1 or 1,44/, ['US', '001', '1512', ',']],
+  ['TEXT_CALLING_CODES', /like 1 or 1,44/, ['USA', '001', '1512', ',']],
+  ['GYM_NAME', /at most 60|one line/, ['x'.repeat(61), 'Iron\tWorks']],
   ['TRUST_PROXY', /like loopback/, ['true', '1', '0.0.0.0/0', '10.0.0.0/33', 'proxy.example']],
   ['DATABASE_URL', /path/, [':memory:', '~/gym.db', 'sqlite:gym.db', 'mysql://gym:hunter2@db/gym']],
   ['DATABASE_URL', /postgres:\/\//, ['host=db password=hunter2', 'postgres:/gym:hunter2@db']],

@@ -1,6 +1,7 @@
-import { readPhone } from '../accounts/phone.js';
+import { clearCountersOf } from '../accounts/counters.js';
+import { readPhone, readStoredPhone } from '../accounts/phone.js';
 import { signOutEverywhere } from '../accounts/tokens.js';
-import { updateUser, userByEmail, userByPhone } from '../accounts/users.js';
+import { holdUser, updateUser, userByEmail, userByPhone } from '../accounts/users.js';
 import { atomically } from '../database/conflicts.js';
 import { findFacility } from './facilities.js';
 
@@ -11,22 +12,41 @@ const accountOf = async (db, email) => {
 };
 
 export const addStaff = async (db, email, facilityName) => {
-  const user = await accountOf(db, email);
+  const { id } = await accountOf(db, email);
   const facility = await findFacility(db, facilityName);
-  await updateUser(db, user.id, {
-    role: 'staff',
-    facilityId: facility.id,
-    membershipStatus: 'verified',
-    // Another facility's number could clash with a member's here.
-    ...(user.facilityId !== facility.id && { membershipNumber: null }),
+  return atomically(db, async (trx) => {
+    const user = await holdUser(trx, id);
+    if (!user || user.reviewEndsAt) throw new Error(`${email} is not a member's own account.`);
+    const isMoving = user.facilityId !== facility.id;
+    await updateUser(trx, id, {
+      role: 'staff',
+      facilityId: facility.id,
+      membershipStatus: 'verified',
+      // Another facility's number could clash with a member's here.
+      ...(isMoving && { membershipNumber: null }),
+    });
+    if (isMoving) await trx.deleteFrom('lateEntries').where('userId', '=', id).execute();
+    return { email: user.email, facility };
   });
-  return { email: user.email, facility };
 };
 
 export const removeStaff = async (db, email) => {
   const user = await accountOf(db, email);
   await updateUser(db, user.id, { role: 'member' });
   return { email: user.email, wasStaff: user.role === 'staff' };
+};
+
+export const findAccount = async (db, typedPhone, callingCodes) => {
+  const phone = readStoredPhone(typedPhone, callingCodes);
+  const user = await userByPhone(db, phone);
+  if (!user) throw new Error(`No account uses ${phone}.`);
+  return { email: user.email, phone };
+};
+
+export const unlock = async (db, email) => {
+  const user = await accountOf(db, email);
+  await atomically(db, (trx) => clearCountersOf(trx, user));
+  return { email: user.email };
 };
 
 /** Whoever has the lost phone may hold a sign-in or a code, so all of those end with the change. */

@@ -4,7 +4,7 @@ import { issueToken, memberForToken } from '../accounts/tokens.js';
 import { createUser, updateUser, userById } from '../accounts/users.js';
 import { openDatabase } from '../database/open.js';
 import { emptyDatabaseUrl } from '../testing/database.js';
-import { addStaff, removeStaff, setPhone } from './accounts.js';
+import { addStaff, findAccount, removeStaff, setPhone, unlock } from './accounts.js';
 import { saveFacilities } from './facilities.js';
 
 const NOW = Date.parse('2027-03-20T12:00:00Z');
@@ -42,11 +42,25 @@ test('staff are appointed, moved and made members again', async (t) => {
   assert.deepEqual(await standingOf(db, ben), ['member', null, 'none', null]);
 });
 
+test('an inactive facility can be given staff', async (t) => {
+  const { db, ana, north } = await setUp(t);
+  await db.updateTable('facilities').set({ active: false }).execute();
+  await addStaff(db, ANA.email, 'North');
+  assert.deepEqual(await standingOf(db, ana), ['staff', north, 'verified', null]);
+});
+
+test('a phone number finds its account', async (t) => {
+  const { db } = await setUp(t);
+  assert.equal((await findAccount(db, '(512) 555-0101', ['1'])).email, BEN.email);
+  await assert.rejects(findAccount(db, '512 555 0102', ['1']), /No account uses \+15125550102/);
+});
+
 test('each command refuses an unknown email', async (t) => {
   const { db } = await setUp(t);
   const expected = /No account uses who@example.com/;
   await assert.rejects(addStaff(db, 'who@example.com', 'North'), expected);
   await assert.rejects(removeStaff(db, 'who@example.com'), expected);
+  await assert.rejects(unlock(db, 'who@example.com'), expected);
   await assert.rejects(setPhone(db, 'who@example.com', '5125550199', ['1']), expected);
 });
 

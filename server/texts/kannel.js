@@ -6,15 +6,22 @@ const TIMEOUT_MS = 6000;
 // "Sent." is the answer of a Kannel with immediate-sendsms-reply set.
 const ACCEPTED = /^(0: Accepted for delivery|Sent\.)/;
 
+const QUEUED = /Queued for later/i;
+
 // Errors are logged, and a gateway's answer may repeat the number, the text or its own password.
 // So an answer is only ever matched here, and never quoted.
 const CAUSES = [
-  [/Queued for later/i, 'it has no connection to a carrier'],
+  [QUEUED, 'it has no connection to a carrier'],
   [/Authorization failed/i, 'it refused the username or password in TEXT_GATEWAY_URL'],
   [/Sender missing/i, 'it needs a sender: add from=NUMBER to TEXT_GATEWAY_URL'],
   [/Not routable|denied/i, 'it will not text that number'],
   [/Temporal failure/i, 'it cannot take texts just now'],
 ];
+
+// Only these show that the request never left. After any other fault the gateway may have it.
+const NOT_CONNECTED = ['ECONNREFUSED', 'ENOTFOUND', 'EAI_AGAIN', 'EHOSTUNREACH', 'ENETUNREACH'];
+
+const failure = (message, mayBeDelivered) => Object.assign(new Error(message), { mayBeDelivered });
 
 const ask = async (url, timeoutMs) => {
   const signal = AbortSignal.timeout(timeoutMs);
@@ -23,15 +30,19 @@ const ask = async (url, timeoutMs) => {
     const response = await fetch(url, { signal, redirect: 'manual' });
     return { ok: response.ok, status: response.status, body: await response.text() };
   } catch (error) {
-    throw new Error(
-      signal.aborted
-        ? `The text gateway gave no answer in ${timeoutMs} ms.`
-        : `The text gateway could not be reached (${error.cause?.code ?? error.name}).`,
+    if (signal.aborted) throw failure(`The text gateway gave no answer in ${timeoutMs} ms.`, true);
+    const code = error.cause?.code ?? error.name;
+    throw failure(
+      `The text gateway could not be reached (${code}).`,
+      !NOT_CONNECTED.includes(code),
     );
   }
 };
 
-/** The server's code sender for a Kannel gateway, whose `sendsms` address is `gatewayUrl`. */
+/**
+ * The server's code sender for a Kannel gateway, whose `sendsms` address is `gatewayUrl`. An error
+ * from `send` has `mayBeDelivered` when the text could still arrive, and so be charged for.
+ */
 export const kannelCodeSender = ({ gatewayUrl, callingCodes, timeoutMs = TIMEOUT_MS }) => ({
   callingCodes,
   newCode: randomCode,
@@ -44,6 +55,8 @@ export const kannelCodeSender = ({ gatewayUrl, callingCodes, timeoutMs = TIMEOUT
     const cause = CAUSES.find(([pattern]) => pattern.test(body))?.[1];
     if (ok && !cause && ACCEPTED.test(body)) return;
     const why = cause ?? `that is not Kannel's “0: Accepted for delivery”`;
-    throw new Error(`The text gateway answered ${status}: ${why}.`);
+    // An answer that is not understood, such as a proxy's timeout, does not say that nothing went.
+    const mayBeDelivered = QUEUED.test(body) || (!cause && (ok || status >= 500));
+    throw failure(`The text gateway answered ${status}: ${why}.`, mayBeDelivered);
   },
 });

@@ -13,8 +13,9 @@ const setUp = async (t, options) => {
   return { gateway, sender };
 };
 
-const assertFails = (sender, expected) =>
-  assert.rejects(sender.send(PHONE, TEXT), ({ message }) => {
+const assertFails = (sender, expected, couldArrive = false) =>
+  assert.rejects(sender.send(PHONE, TEXT), ({ message, mayBeDelivered }) => {
+    assert.equal(mayBeDelivered, couldArrive);
     assert.match(message, expected);
     assert.doesNotMatch(message, new RegExp(`5125550100|654321|${GATEWAY_PASSWORD}`));
     return true;
@@ -38,18 +39,18 @@ test('makes six-digit codes that vary', async (t) => {
 const echoes = (status, lead) => (response, request) =>
   response.writeHead(status).end(`${lead} ${decodeURIComponent(request.url)}`);
 
-for (const [what, reply, expected] of [
-  ['only queues the text', GATEWAY_REPLIES.queued, /202: it has no connection to a carrier/],
+for (const [what, reply, expected, couldArrive] of [
+  ['only queues the text', GATEWAY_REPLIES.queued, /202: it has no connection to a carrier/, true],
   ['refuses the login', GATEWAY_REPLIES.unauthorized, /403: .*password in TEXT_GATEWAY_URL/],
   ['denies the number', echoes(202, 'Sent. Denied receivers are:'), /will not text that number/],
-  ['fails and repeats the request', echoes(500, 'Failed:'), /answered 500/],
-  ['is some other web server', echoes(200, '<html>'), /200: that is not Kannel/],
-  ['drops the connection', GATEWAY_REPLIES.drops, /could not be reached/],
+  ['fails and repeats the request', echoes(500, 'Failed:'), /answered 500/, true],
+  ['is some other web server', echoes(200, '<html>'), /200: that is not Kannel/, true],
+  ['drops the connection', GATEWAY_REPLIES.drops, /could not be reached/, true],
 ]) {
   test(`fails, giving nothing away, when the gateway ${what}`, async (t) => {
     const { gateway, sender } = await setUp(t);
     gateway.reply = reply;
-    await assertFails(sender, expected);
+    await assertFails(sender, expected, couldArrive);
   });
 }
 
@@ -57,7 +58,7 @@ test('gives up on a gateway that hangs, before or during its answer', async (t) 
   const { gateway, sender } = await setUp(t, { timeoutMs: 200 });
   for (const reply of [GATEWAY_REPLIES.hangs, GATEWAY_REPLIES.stallsMidAnswer]) {
     gateway.reply = reply;
-    await assertFails(sender, /no answer in 200 ms/);
+    await assertFails(sender, /no answer in 200 ms/, true);
   }
 });
 

@@ -35,4 +35,30 @@ export default [
     settings: ['DATABASE_URL', 'TEXT_CALLING_CODES'],
     run: from('./run/accounts.js', 'setPhoneCommand'),
   },
+  {
+    name: 'find-account',
+    operands: ['PHONE'],
+    summary: 'Say which email a phone number belongs to',
+    details: 'Check who is asking: the email and the phone together can reset the password.',
+    settings: ['DATABASE_URL', 'TEXT_CALLING_CODES'],
+    run: from('./run/accounts.js', 'findAccountCommand'),
+  },
+  {
+    name: 'unlock',
+    operands: ['EMAIL'],
+    summary: 'Let a locked account sign in again',
+    details: "It forgets the account's wrong guesses, and the texts sent to its phone.",
+    settings: ['DATABASE_URL'],
+    run: from('./run/accounts.js', 'unlockCommand'),
+  },
+  {
+    name: 'add-reviewer',
+    summary: "Make a 30-day account for an app store's reviewer",
+    details: [
+      'It is an ordinary verified member at a hidden facility, where benchmark week stays open.',
+      'It prints a random email, password and code. No text is ever sent to it.',
+    ].join('\n'),
+    settings: ['DATABASE_URL'],
+    run: from('./run/accounts.js', 'addReviewerCommand'),
+  },
 ];

@@ -1,5 +1,7 @@
-import { addStaff, removeStaff, setPhone } from '../../operator/accounts.js';
+import { fullDate } from '#rules';
+import { addStaff, findAccount, removeStaff, setPhone, unlock } from '../../operator/accounts.js';
 import { facilityLabel } from '../../operator/facilities.js';
+import { addReviewer } from '../../operator/reviewer.js';
 import { withDatabase } from '../database.js';
 import { readSetting } from '../settings.js';
 
@@ -21,4 +23,27 @@ export const setPhoneCommand = async (typedEmail, typedPhone) => {
     setPhone(db, typedEmail, typedPhone, callingCodes),
   );
   return `${email} now gets codes at ${phone}, and is signed out everywhere.`;
+};
+
+export const findAccountCommand = async (typedPhone) => {
+  const callingCodes = readSetting('TEXT_CALLING_CODES');
+  const { email, phone } = await withDatabase((db) => findAccount(db, typedPhone, callingCodes));
+  return `${phone} belongs to ${email}.`;
+};
+
+export const unlockCommand = async (typedEmail) => {
+  const { email } = await withDatabase((db) => unlock(db, typedEmail));
+  return `${email} can sign in and ask for codes again.`;
+};
+
+export const addReviewerCommand = async () => {
+  const { email, password, code, lastDay } = await withDatabase((db) =>
+    addReviewer(db, Date.now()),
+  );
+  return [
+    `Email:    ${email}`,
+    `Password: ${password}`,
+    `Code:     ${code}`,
+    `Copy these now: they are not shown again. The account is deleted on ${fullDate(lastDay)}.`,
+  ].join('\n');
 };
