@@ -1,13 +1,25 @@
 import assert from 'node:assert/strict';
 import { REASONS } from '#rules';
 import { DEMO_PASSWORD } from '../server/stand-in/demoGym.js';
-import { MEMBER } from './support/gym.js';
+import { MEMBER, PENDING } from './support/gym.js';
 import { scene } from './support/scene.js';
-import { enterCode, signInWith } from './support/steps.js';
+import { enterCode, openForm, signInWith } from './support/steps.js';
 
 const signUp = async (phone, email, number) => {
   await phone.type('Mobile number', number);
   await signInWith(phone, email, 'a long password');
+};
+
+/** All that the phone keeps, but for the gym's own name and contact. */
+const storedOfMembers = async (phone) => {
+  const { about, ...rest } = await phone.stored();
+  return rest;
+};
+
+const confirmDeletion = async (phone) => {
+  await phone.tab('Profile');
+  await phone.tap('Delete account');
+  await phone.tap('Delete');
 };
 
 scene('check 1: a sign-up with a valid code lands on the Facility screen', async ({ open }) => {
@@ -18,6 +30,8 @@ scene('check 1: a sign-up with a valid code lands on the Facility screen', async
   await phone.sees('at least 8 characters.');
   await signUp(phone, MEMBER, '555-0100');
   await phone.sees('with its area code');
+  await phone.type('Mobile number', '512 555-0100');
+  await phone.seesNo('with its area code');
   await signUp(phone, MEMBER, '(512) 555-0100');
   await phone.sees('Email in use');
   await signUp(phone, 'fresh@example.com', '737 555 0190');
@@ -26,7 +40,9 @@ scene('check 1: a sign-up with a valid code lands on the Facility screen', async
 
   await enterCode(phone, '654321');
   await phone.sees('Wrong code');
-  await enterCode(phone, '123 456');
+  await phone.type('Code', '123 456');
+  await phone.seesNo('Wrong code');
+  await phone.tap('Verify');
   await phone.isOn('Your facility');
 });
 
@@ -84,18 +100,19 @@ scene('the fifth wrong password says when the lock ends', async ({ open }) => {
       phone.page.waitForResponse('**/auth/signin'),
       signInWith(phone, MEMBER, `guess ${guess}`),
     ]);
-    await phone.sees('Wrong password');
+    if (guess < 4) await phone.sees('Wrong password');
   }
-  await phone.sees(/The lock ends at 12:1\d PM/);
+  await phone.sees(/is wrong\. Wait 15 minutes, then try again\. The lock ends at 12:1\d PM/);
+  await phone.seesNo('Reset password');
   await signInWith(phone, MEMBER, DEMO_PASSWORD);
-  await phone.sees(/Wait 15 minutes, then try again\. The lock ends at 12:1\d PM/);
+  await phone.sees(/attempts\. Wait 15 minutes, then try again\. The lock ends at 12:1\d PM/);
 });
 
 scene('an expired code can be sent again, and Back keeps the form', async ({ gym, open }) => {
   const phone = await open();
   await phone.tap('Sign in');
   await signInWith(phone, MEMBER, DEMO_PASSWORD);
-  await phone.isOn('Enter your code');
+  await phone.sees('the number that ends in 0190');
   await phone.page.goBack();
   assert.equal(await phone.field('Email').inputValue(), MEMBER);
   await phone.tap('Text me a code');
@@ -116,7 +133,7 @@ scene('signing out ends the token and leaves no scores on the phone', async ({ g
   await phone.tab('Profile');
   await Promise.all([phone.page.waitForResponse('**/auth/signout'), phone.tap('Sign out')]);
   await phone.sees('Beat your last quarter');
-  assert.doesNotMatch(JSON.stringify(await phone.stored()), /deadlift|token|example\.com/);
+  assert.doesNotMatch(JSON.stringify(await storedOfMembers(phone)), /deadlift|token|example\.com/);
   assert.deepEqual(await gym.db.selectFrom('tokens').selectAll().execute(), []);
 });
 
@@ -124,11 +141,17 @@ scene('deleting the account empties the phone and frees the email', async ({ ope
   const phone = await open(MEMBER);
   await phone.tap('Workout', 'checkbox');
   await phone.sees('1 of 5 done');
+  await openForm(phone, 'Deadlift');
+  await phone.type('Reps', '117');
+  await phone.waitForCache('117');
+  await phone.relaunch();
   await phone.tab('Profile');
-  await phone.tap('Delete account');
-  await phone.tap('Delete');
+  await phone.tap('Sign out');
+  await phone.sees('1 draft score not sent yet');
+  await phone.tap('Cancel');
+  await confirmDeletion(phone);
   await phone.tap('Sign up');
-  assert.deepEqual(await phone.stored(), {});
+  assert.deepEqual(await storedOfMembers(phone), {});
   await signUp(phone, MEMBER, '737 555 0190');
   await phone.isOn('Enter your code');
 });
@@ -146,15 +169,89 @@ scene('the browser’s Back button leaves a signed-in member on the Dashboard', 
   await phone.isOn('Dashboard');
 });
 
-scene('a deletion whose reply was lost still empties the phone', async ({ open }) => {
-  const phone = await open(MEMBER);
-  await phone.tab('Profile');
-  await phone.loseReplies('**/me');
-  await phone.tap('Delete account');
-  await phone.tap('Delete');
-  await phone.sees('Account not deleted');
-  await phone.regainSignal();
-  await phone.sees('Beat your last quarter');
-  await phone.seesNo('You were signed out');
-  assert.deepEqual(await phone.stored(), {});
-});
+scene(
+  'a deletion whose reply was lost empties the phone, also after a relaunch',
+  async ({ open }) => {
+    const phone = await open(MEMBER);
+    await phone.isOn('Dashboard');
+    await phone.loseSignal();
+    await phone.tap('Workout', 'checkbox');
+    await phone.loseReplies('**/me');
+    await confirmDeletion(phone);
+    await phone.sees('Could not confirm');
+    await phone.page.goto('about:blank');
+    await phone.context.unrouteAll({ behavior: 'wait' });
+    await phone.relaunch();
+    await phone.sees('Your account is deleted');
+    assert.deepEqual(await storedOfMembers(phone), {});
+  },
+);
+
+scene(
+  'a deletion that never arrived loses nothing when the token is revoked later',
+  async ({ gym, open }) => {
+    const phone = await open(MEMBER);
+    await phone.isOn('Dashboard');
+    await phone.loseSignal();
+    await phone.tap('Stretching', 'checkbox');
+    await confirmDeletion(phone);
+    await phone.sees('Could not confirm');
+    await gym.db.deleteFrom('tokens').execute();
+    await phone.regainSignal();
+    await phone.sees('You are signed out, but your account');
+
+    await phone.tap('Sign in');
+    await signInWith(phone, MEMBER, DEMO_PASSWORD);
+    await Promise.all([phone.page.waitForResponse('**/habit-days/*'), enterCode(phone)]);
+    await phone.isTicked('Stretching');
+
+    await gym.db.deleteFrom('tokens').execute();
+    await confirmDeletion(phone);
+    await phone.sees('You are signed out, but your account');
+  },
+);
+
+scene(
+  '“Phone in use” leads in by that number, and on to a new email and password',
+  async ({ open }) => {
+    const phone = await open();
+    await phone.tap('Sign up');
+    await signUp(phone, 'right@example.com', '737 555 0192');
+    await phone.tap('Sign in with this number');
+    await phone.isOn('Sign in');
+    await phone.type('Password', DEMO_PASSWORD);
+    await phone.tap('Text me a code');
+    await enterCode(phone);
+    await phone.tab('Profile');
+    await phone.sees(PENDING);
+
+    await phone.tap('Change email');
+    await phone.type('New email', MEMBER);
+    await phone.type('Current password', DEMO_PASSWORD);
+    await phone.tap('Text me a code');
+    await phone.sees('Another account uses that email.');
+    await phone.type('New email', 'right@example.com');
+    await phone.seesNo('Another account uses that email.');
+    await phone.tap('Back');
+    await phone.tap('Stay');
+    await phone.tap('Text me a code');
+    await enterCode(phone);
+    await phone.tap('Done');
+    await phone.sees('right@example.com');
+
+    await phone.tap('Change password');
+    await phone.type('New password', 'a better password');
+    await phone.type('Current password', DEMO_PASSWORD);
+    await phone.tap('Text me a code');
+    await enterCode(phone);
+    await phone.tap('Done');
+
+    await phone.loseSignal();
+    await phone.relaunch();
+    await phone.tab('Profile');
+    await phone.tap('Privacy and support');
+    await phone.sees('Contact Demo Gym at support@example.com');
+    await phone.sees(/Version \d+\.\d+\.\d+/);
+    await phone.sees('A hidden score shows to them only as logged');
+  },
+);

@@ -1,25 +1,34 @@
-import { checkNewPassword } from '@fitness-benchmark-tracker/rules';
-import { checkedBy, useField } from '../../utils/useField';
+import Button from '../../components/Button';
+import { useVerifyCode } from '../../data/account';
 import AccountForm from './AccountForm';
-import { EmailField, PasswordField, useEmail } from './fields';
+import { EmailField, PasswordField, useNewPassword } from './fields';
+import { useEmail } from './TypedContact';
 
-const ResetPassword = ({ route }) => {
-  const email = useEmail(route);
-  const password = useField('', checkedBy(checkNewPassword));
+const ResetPassword = ({ navigation }) => {
+  const email = useEmail();
+  const password = useNewPassword();
+  const verify = useVerifyCode();
 
   return (
     <AccountForm
       title="Reset password"
       summary="A code by text confirms it is you. Your other devices are signed out."
-      path="auth/reset"
+      flow="reset"
       fields={[email, password]}
       body={{ email: email.text }}
+      verify={verify}
       extra={{ newPassword: password.text }}
     >
       {(submit) => (
         <>
-          <EmailField {...email.input} />
+          <EmailField hint="Not sure which? Your gym can find it by your number" {...email.input} />
           <PasswordField isNew label="New password" onSubmitEditing={submit} {...password.input} />
+          <Button
+            kind="link"
+            compact
+            label="Get help"
+            onPress={() => navigation.navigate('About')}
+          />
         </>
       )}
     </AccountForm>

@@ -1,43 +1,42 @@
-import { checkFilled, checkNewPassword } from '@fitness-benchmark-tracker/rules';
-import TextField from '../../components/TextField';
-import { checkedBy, useField } from '../../utils/useField';
+import { useVerifyCode } from '../../data/account';
 import AccountForm from './AccountForm';
-import { EmailField, PasswordField, useEmail } from './fields';
+import { EmailField, inputOf, PasswordField, PhoneField, useNewPassword } from './fields';
+import { useEmail, usePhone } from './TypedContact';
 
-const SignUp = ({ navigation, route }) => {
-  const email = useEmail(route);
-  const password = useField('', checkedBy(checkNewPassword));
-  const phone = useField(
-    '',
-    checkedBy((text) => checkFilled(text, 'your mobile number')),
-  );
-  const signIn = {
-    label: 'Sign in',
-    onPress: () => navigation.replace('SignIn', { email: email.text }),
-  };
+const SignUp = ({ navigation }) => {
+  const email = useEmail();
+  const password = useNewPassword();
+  const phone = usePhone();
+  const verify = useVerifyCode();
 
   return (
     <AccountForm
       title="Sign up"
       summary="Your scores are never shared outside your gym."
-      path="auth/signup"
+      flow="signup"
       fields={[email, password, phone]}
       body={{ email: email.text, password: password.text, phone: phone.text }}
-      nextSteps={{ email_in_use: [signIn], phone_in_use: [signIn] }}
+      verify={verify}
+      nextSteps={{
+        email_in_use: [{ label: 'Sign in', onPress: () => navigation.replace('SignIn') }],
+        // That account has some other email, so this one would lead nowhere.
+        phone_in_use: [
+          {
+            label: 'Sign in with this number',
+            onPress: () => navigation.replace('SignIn', { byPhone: true }),
+          },
+          { label: 'Get help', onPress: () => navigation.navigate('About') },
+        ],
+      }}
     >
       {(submit, problems) => (
         <>
           <EmailField autoFocus {...email.input} />
           <PasswordField isNew {...password.input} />
-          <TextField
-            label="Mobile number"
-            hint="Used only to text you sign-in codes"
-            inputMode="tel"
-            autoComplete="tel"
-            maxLength={40}
+          <PhoneField
+            hint="Your sign-in codes are texted to it"
             onSubmitEditing={submit}
-            {...phone.input}
-            problem={phone.input.problem ?? problems.phone}
+            {...inputOf(phone, problems.phone)}
           />
         </>
       )}

@@ -2,37 +2,38 @@ import { StyleSheet, View } from 'react-native';
 import AppText from '../../components/AppText';
 import Button from '../../components/Button';
 import Icon from '../../components/Icon';
-import Notice from '../../components/Notice';
 import Ring from '../../components/Ring';
 import RiseIn from '../../components/RiseIn';
 import Screen from '../../components/Screen';
 import { space } from '../../constants/theme';
-import { useSignIn } from '../../context/SignInContext';
+import { useAbout } from '../../data/about';
+import SignedOutNotice from './SignedOutNotice';
 
 const Welcome = ({ navigation }) => {
-  const { hasExpired } = useSignIn();
+  const { appName } = useAbout();
   const footer = (
     <>
       <Button label="Sign up" onPress={() => navigation.navigate('SignUp')} />
       <Button kind="quiet" label="Sign in" onPress={() => navigation.navigate('SignIn')} />
+      <Button
+        kind="link"
+        compact
+        label="Privacy and support"
+        onPress={() => navigation.navigate('About')}
+      />
     </>
   );
 
   return (
     <Screen footer={footer}>
-      {hasExpired && (
-        <Notice
-          title="You were signed out"
-          message="Sign in again. Any changes waiting on this phone will then be sent."
-        />
-      )}
+      <SignedOutNotice />
       <View style={styles.middle}>
         <Ring percent={75} size={168}>
           <Icon name="timer-outline" size={64} tone="text" />
         </Ring>
         <RiseIn>
           <AppText kind="eyebrow" tone="secondary" centered>
-            Fitness Benchmark Tracker
+            {appName}
           </AppText>
           <AppText kind="largeTitle" centered role="heading" aria-level={1}>
             Beat your last quarter

@@ -1,11 +1,31 @@
-import { checkEmail, EMAIL_LENGTH, PASSWORD_LENGTH } from '@fitness-benchmark-tracker/rules';
+import {
+  checkFilled,
+  checkNewPassword,
+  EMAIL_LENGTH,
+  PASSWORD_LENGTH,
+} from '@fitness-benchmark-tracker/rules';
 import { useState } from 'react';
 import IconButton from '../../components/IconButton';
 import TextField from '../../components/TextField';
 import { checkedBy, useField } from '../../utils/useField';
 
-/** Starts with the email from the screen before, so it is typed once. */
-export const useEmail = (route) => useField(route.params?.email ?? '', checkedBy(checkEmail));
+export const useCurrentPassword = () =>
+  useField(
+    '',
+    checkedBy((text) => checkFilled(text, 'your password')),
+  );
+
+export const useNewPassword = () => useField('', checkedBy(checkNewPassword));
+
+/** Props for a field that the server can also find fault with. */
+export const inputOf = ({ input }, serversProblem) => ({
+  ...input,
+  problem: input.problem ?? serversProblem,
+});
+
+export const PhoneField = (props) => (
+  <TextField label="Mobile number" inputMode="tel" autoComplete="tel" maxLength={40} {...props} />
+);
 
 export const EmailField = (props) => (
   <TextField

@@ -2,13 +2,12 @@ import { divisionName, fullDate, isVerified } from '@fitness-benchmark-tracker/r
 import Card from '../../components/Card';
 import Group from '../../components/Group';
 import ListRow from '../../components/ListRow';
-import Segmented from '../../components/Segmented';
-import { UNIT_CHOICES } from '../../constants/choices';
 import { useMe } from '../../data/me';
-import { usePreferences } from '../../context/PreferencesContext';
 import { joinFacts } from '../../utils/format';
 import AccountActions from '../account/AccountActions';
+import ExportMine from '../exports/ExportMine';
 import HealthSetting from '../health/HealthSetting';
+import UnitSwitch from '../logging/UnitSwitch';
 import Reminders from '../reminders/Reminders';
 import TabScreen from './TabScreen';
 
@@ -48,7 +47,6 @@ const STAFF_TOOLS = [
 
 const Profile = ({ navigation }) => {
   const { user, facility, division, cycle } = useMe();
-  const { loadUnit, prefer } = usePreferences();
   const isStaff = user.role === 'staff';
 
   return (
@@ -84,18 +82,15 @@ const Profile = ({ navigation }) => {
         </Group>
       )}
       <Group label="Settings">
-        <Card label="Show loads in">
-          <Segmented
-            label="Show loads in"
-            options={UNIT_CHOICES}
-            value={loadUnit}
-            onChange={(unit) => prefer({ loadUnit: unit })}
-          />
+        <Card>
+          <UnitSwitch />
         </Card>
         {isVerified(user) && <HealthSetting />}
         {isVerified(user) && <Reminders />}
       </Group>
-      <AccountActions />
+      <AccountActions>
+        <ExportMine />
+      </AccountActions>
     </TabScreen>
   );
 };
