@@ -6,7 +6,7 @@ import { saveScore } from './save.js';
 import { asSeenByStaff } from './staffView.js';
 
 /** A coach's entry is its own approval of late entry, so any cycle that has begun is open. */
-const begunCycleId = (coach, wantedId, now) => {
+export const begunCycleId = (coach, wantedId, now) => {
   const thisCycleId = currentCycle(coach, now).id;
   const cycleId = wantedId ? namedCycle(wantedId).id : thisCycleId;
   if (cycleId > thisCycleId) {

@@ -5,7 +5,7 @@ import { hashPassword, randomCode } from '../accounts/secrets.js';
 import { issueToken } from '../accounts/tokens.js';
 import { createUser, updateUser } from '../accounts/users.js';
 import { buildServer } from '../app.js';
-import { openDatabase } from '../database/open.js';
+import { openDatabase, REQUEST_PATIENCE_MS } from '../database/open.js';
 import { callerOf } from './caller.js';
 import { emptyDatabaseUrl } from './database.js';
 
@@ -42,9 +42,12 @@ const recordingSender = (texts) => ({
   send: async (phone, text) => texts.push({ phone, code: /\d{6}/.exec(text)[0] }),
 });
 
-/** A server on a database of its own, with two facilities and a stopped clock. It closes with the test. */
-export const openGym = async (t, parts) => {
-  const db = await openDatabase(await emptyDatabaseUrl());
+/**
+ * A server with two facilities and a stopped clock, on a database of its own unless `url` names
+ * one. It closes with the test.
+ */
+export const openGym = async (t, { url, patienceMs = REQUEST_PATIENCE_MS, ...parts } = {}) => {
+  const db = await openDatabase(url ?? (await emptyDatabaseUrl()), { patienceMs });
   const [clock, texts, log] = [stoppedClock(), [], []];
   const codeSender = recordingSender(texts);
   const fastifyOptions = {
@@ -60,6 +63,21 @@ export const openGym = async (t, parts) => {
   const away = facility('Harbor', 'San José', 'CA', 'America/Los_Angeles');
   await db.insertInto('facilities').values([home, away]).execute();
 
+  const signedIn = async ({ id, email, phone }) => {
+    const token = await issueToken(db, id, clock());
+    const caller = callerOf(app, { token });
+    return {
+      id,
+      token,
+      email,
+      phone,
+      ...caller,
+      log: (value, more) =>
+        caller.post('/scores', { requestId: randomUUID(), movementId: 'deadlift', value, ...more }),
+      me: async () => accepted(await caller.get('/me')),
+    };
+  };
+
   let people = 0;
   /** A signed-in, verified member of the home facility, except where `fields` say otherwise. */
   const addMember = async (fields) => {
@@ -72,17 +90,7 @@ export const openGym = async (t, parts) => {
       membershipStatus: 'verified',
     };
     await updateUser(db, id, { ...membership, ...fields });
-    const token = await issueToken(db, id, clock());
-    const caller = callerOf(app, { token });
-    return {
-      id,
-      token,
-      ...contact,
-      ...caller,
-      log: (value, more) =>
-        caller.post('/scores', { requestId: randomUUID(), movementId: 'deadlift', value, ...more }),
-      me: async () => accepted(await caller.get('/me')),
-    };
+    return signedIn({ id, ...contact });
   };
   const addCoach = (fields) => addMember({ role: 'staff', ...fields });
 
@@ -95,6 +103,7 @@ export const openGym = async (t, parts) => {
     log,
     home,
     away,
+    signedIn,
     addMember,
     addCoach,
     stranger: callerOf(app),
