@@ -11,10 +11,11 @@ import {
   string,
 } from '../http/schemas.js';
 import { facility, userFields } from '../membership/schemas.js';
-import { cycle, lateEntry, target } from '../program/schemas.js';
+import { cycle, target } from '../program/schemas.js';
 import { score } from '../scores/schemas.js';
 import { session } from '../sessions/schemas.js';
 import { settingsFields } from '../settings/schemas.js';
+import { lateEntry } from '../staff/schemas.js';
 import { instant } from '../time.js';
 import { dashboardOf } from './queries.js';
 

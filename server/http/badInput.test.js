@@ -5,7 +5,7 @@ import { entryFor } from '#rules';
 import { callRoute } from '../testing/callRoute.js';
 import { accepted, openGym, refused, TODAY } from '../testing/gym.js';
 import { registeredRoutes } from '../testing/routes.js';
-import { sampleCalls } from '../testing/sampleCalls.js';
+import { sampleCall } from '../testing/sampleCalls.js';
 
 const ODD_VALUES = [
   undefined,
@@ -93,7 +93,7 @@ test('no malformed body, param or query on any route gives a 5xx, and no type is
     await t.test(route.name, async () => {
       const owner = await gym.addMember();
       const caller = route.access === 'staff' ? await gym.addCoach() : owner;
-      const call = (await sampleCalls(gym, owner))[route.name];
+      const call = await sampleCall(gym, owner, route.name);
       accepted(await callRoute(caller, route, call));
 
       for (const { value, isWrongType } of spoiledCalls(route, call)) {
