@@ -1,4 +1,5 @@
 import { cycleOfDay, DIVISIONS, folded, loadLimit, rangeOf, readLoad, readNumber } from '#rules';
+import { lettersOf } from './sheet.js';
 
 // Readers of the cells that several sheets have. Each gives `{ value }` or `{ problem }`.
 
@@ -30,8 +31,8 @@ const readQuarter = (cell) => {
 };
 
 const readDivision = (cell) => {
-  const words = folded(cell).replace(/[\s_-]+/g, ' ');
-  const division = DIVISIONS.find(({ id, name }) => [id, folded(name)].includes(words));
+  const letters = lettersOf(cell);
+  const division = DIVISIONS.find(({ id, name }) => [id, lettersOf(name)].includes(letters));
   return division
     ? { value: division.id }
     : notLike(cell, `Use ${DIVISIONS.map(({ name }) => name).join(', ')}.`);

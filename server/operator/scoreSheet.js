@@ -1,4 +1,12 @@
-import { checkEmail, cleanEmail, cycleName, folded, MOVEMENTS, scoreLimit } from '#rules';
+import {
+  checkEmail,
+  cleanEmail,
+  cycleName,
+  EMAIL_LENGTH,
+  folded,
+  MOVEMENTS,
+  scoreLimit,
+} from '#rules';
 import { LOGGED } from '../exports/quarterSheet.js';
 import {
   DIVISION_COLUMN,
@@ -8,16 +16,20 @@ import {
   QUARTER_COLUMN,
   readFigure,
   readLoadCell,
+  textReader,
   unitIn,
 } from './cells.js';
 import { readSheet } from './sheet.js';
 
 const unlessNothing = (read) => (cell, heading) => (isNothing(cell) ? {} : read(cell, heading));
 
-const asWritten = unlessNothing((value) => ({ value }));
+const readText = textReader(EMAIL_LENGTH);
+
+// A program that took 1047 for a quantity writes 1047.0, which would match member 10470.
+const readMembershipNumber = (cell) => readText(cell.replace(/^(\d+)[.,]0$/, '$1'));
 
 const readEmail = (cell) =>
-  checkEmail(cell) ? notLike(cell, 'Use an email address.') : { value: cleanEmail(cell) };
+  checkEmail(cell) ? notLike(cell, 'Use an email address.') : readText(cleanEmail(cell));
 
 const loadField = (movement) => `${movement.id}Load`;
 
@@ -43,7 +55,7 @@ const loadColumn = (movement) => ({
 });
 
 const COLUMNS = [
-  { field: 'name', label: 'name', heading: /^(member|full)?name$/, read: asWritten },
+  { field: 'name', label: 'name', heading: /^(member|full)?name$/, read: readText },
   {
     field: 'email',
     label: 'email',
@@ -54,7 +66,7 @@ const COLUMNS = [
     field: 'number',
     label: 'membership number',
     heading: /^(membership(number|num|no|nr|id)?|member(number|num|no|nr|id))$/,
-    read: asWritten,
+    read: unlessNothing(readMembershipNumber),
   },
   { ...QUARTER_COLUMN, isRequired: true },
   DIVISION_COLUMN,

@@ -83,3 +83,10 @@ for (const [fault, text, expected] of [
 ]) {
   test(`refuses ${fault}`, () => assert.throws(() => rowsOf(text), expected));
 }
+
+test('a membership number keeps its zeros, and gains none from a spreadsheet', () => {
+  const numbers = rowsOf(`${HEADER}\n0070,Q3 2025,30\n1047.0,Q3 2025,30`).map(
+    ({ number }) => number,
+  );
+  assert.deepEqual(numbers, ['0070', '1047']);
+});
