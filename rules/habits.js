@@ -121,9 +121,3 @@ export const habitDayAmong = (habitDays, date, currentGoalMl) => {
   );
   return next?.date === date ? next : emptyHabitDay(date, next?.waterGoalMl ?? currentGoalMl);
 };
-
-/** The field values that flip a habit. */
-export const habitFlip = (day, habitId) => {
-  if (habitId !== 'hydration') return { [habitId]: !day[habitId] };
-  return { waterMl: day.waterGoalMl - (isHabitDone(day, habitId) ? 250 : 0) };
-};

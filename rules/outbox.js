@@ -4,6 +4,7 @@ import {
   HEALTH_FIELDS,
   isSynced,
   mergeHabitDay,
+  stampKeyOf,
   waterAfter,
   withHabitDay,
 } from './habits.js';
@@ -33,7 +34,7 @@ export const nextStamp = (nowMs, lastStamp) =>
 export const habitDayItem = (day, { values = {}, source, taps = [] }, stampAfter) => {
   const changes = Object.entries(values).map(([field, value]) => [
     field,
-    { value, editedAt: stampAfter(day.stamps[field]), ...(source && { source }) },
+    { value, editedAt: stampAfter(day.stamps[stampKeyOf(field, { source })]), ...(source && { source }) },
   ]);
   if (changes.length + taps.length === 0) return null;
   return {

@@ -1,17 +1,20 @@
-import { emptyHabitDay, habitDaysWithPending } from '@fitness-benchmark-tracker/rules';
+import {
+  habitDayAmong,
+  habitDayItem,
+  habitDaysWithPending,
+  hydrationTaps,
+  WATER_STEP_ML,
+  withHabitDay,
+} from '@fitness-benchmark-tracker/rules';
 import { useQueryClient } from '@tanstack/react-query';
-import { useCallback, useMemo } from 'react';
-import { ME, useMe, useMeQuery } from './me';
-import { useOutbox, useOutboxState } from './outbox';
+import { randomUUID } from 'expo-crypto';
+import { useCallback, useDeferredValue, useMemo } from 'react';
+import { useToday } from '../context/TodayContext';
+import { amendMe, freshMe, ME, useMe, useMeQuery } from './me';
+import { useOutbox, useOutboxState, useOutboxTools } from './outbox';
+import { defineWrite } from './write';
 
 const selectHabitDays = ({ habitDays }) => habitDays;
-
-// A change of goal first pins the old one on the day before. So a day with no record had the goal
-// of the next day that has one.
-const dayAmong = (days, date, settings) => {
-  const [next] = days.filter((day) => day.date >= date).sort((a, b) => (a.date < b.date ? -1 : 1));
-  return next?.date === date ? next : emptyHabitDay(date, (next ?? settings).waterGoalMl);
-};
 
 /** The server's days with this phone's waiting edits on top. */
 export const useHabitDays = () => {
@@ -19,28 +22,76 @@ export const useHabitDays = () => {
   const { data: confirmed } = useMeQuery({ select: selectHabitDays });
   const { items } = useOutboxState();
   const days = useMemo(() => habitDaysWithPending(confirmed, items), [confirmed, items]);
-  return { days, dayOn: (date) => dayAmong(days, date, settings) };
+  return { days, dayOn: (date) => habitDayAmong(days, date, settings.waterGoalMl) };
 };
 
-/** `edit(date, valuesFor)` queues the fields that `valuesFor(day)` returns for the day as it now is. */
-export const useEditHabitDay = () => {
+/** With no `date`, today. */
+export const useHabitDay = (date) => {
+  const today = useToday();
+  return useHabitDays().dayOn(date ?? today);
+};
+
+/** For rings, streaks and the calendar, which redraw once the tap itself has been painted. */
+export const useHabitHistory = () => useDeferredValue(useHabitDays().days);
+
+// A tap's id has only to differ from the day's other taps.
+const withId = (tap) => ({ id: randomUUID().slice(-12), ...tap });
+
+/** Queues `editFor(day)`, which sees the day with every earlier edit on it. */
+const queueEdit = ({ outbox, cache }, date, editFor) =>
+  outbox.add((items, stampAfter) => {
+    const { habitDays, settings } = cache.getQueryData(ME);
+    const day = habitDayAmong(habitDaysWithPending(habitDays, items), date, settings.waterGoalMl);
+    const edit = editFor(day);
+    return habitDayItem(day, { ...edit, taps: edit.taps?.map(withId) }, stampAfter);
+  });
+
+export const useTickHabit = defineWrite('tickHabit', {
+  useTools: useOutboxTools,
+  send: (tools, { date, habitId, isDone }) =>
+    queueEdit(tools, date, (day) =>
+      habitId === 'hydration'
+        ? { taps: hydrationTaps(day, isDone) }
+        : { values: { [habitId]: isDone } },
+    ),
+});
+
+/** `action` is add or remove. */
+export const useTapWater = defineWrite('tapWater', {
+  useTools: useOutboxTools,
+  repeats: true,
+  send: (tools, { date, action }) =>
+    queueEdit(tools, date, () => ({ taps: [{ action, ml: WATER_STEP_ML }] })),
+});
+
+export const useTypeFigures = defineWrite('typeFigures', {
+  useTools: useOutboxTools,
+  send: (tools, { date, values }) => queueEdit(tools, date, () => ({ values })),
+});
+
+/** `edit(date, figuresFor)` queues what `figuresFor(day)` gives, as read from the health store. */
+export const useKeepSyncedFigures = () => {
   const outbox = useOutbox();
   const cache = useQueryClient();
-
   return useCallback(
-    (date, valuesFor, mark) =>
-      outbox.add((items, stampAfter) => {
-        const { habitDays, settings } = cache.getQueryData(ME);
-        const day = dayAmong(habitDaysWithPending(habitDays, items), date, settings);
-        const changes = Object.entries(valuesFor(day)).map(([field, value]) => [
-          field,
-          // After the stamp on show, or a slow clock would lose to the value that it is changing.
-          { value, editedAt: stampAfter(day.stamps[field]), ...mark },
-        ]);
-        if (changes.length === 0) return null;
-        const { waterGoalMl } = day;
-        return { kind: 'habitDay', id: date, waterGoalMl, changes: Object.fromEntries(changes) };
-      }),
+    (date, figuresFor) =>
+      queueEdit({ outbox, cache }, date, (day) => ({ values: figuresFor(day), source: 'health' })),
     [outbox, cache],
   );
 };
+
+export const useEditHabitDay = useKeepSyncedFigures;
+
+export const useSetWaterGoal = defineWrite('setWaterGoal', {
+  send: ({ api }, wanted) => api.put('water-goal', wanted),
+  keep: ({ cache }, { waterGoalMl, habitDays: changed }) =>
+    amendMe(cache, ({ settings, habitDays }) => ({
+      settings: { ...settings, waterGoalMl },
+      habitDays: changed.reduce(withHabitDay, habitDays),
+    })),
+  findOut: async ({ cache }, { date, waterGoalMl }) => {
+    const { settings, habitDays } = await freshMe(cache);
+    const goals = [settings, habitDayAmong(habitDays, date, settings.waterGoalMl)];
+    return goals.every((each) => each.waterGoalMl === waterGoalMl) && { waterGoalMl, habitDays: [] };
+  },
+});

@@ -1,4 +1,4 @@
-import { nextStamp, withItem, withoutItem } from '@fitness-benchmark-tracker/rules';
+import { enforceRoomFor, nextStamp, withItem, withoutItem } from '@fitness-benchmark-tracker/rules';
 import { OUTBOX_PART } from '../constants/storageKeys';
 import { isOutOfReach } from './api';
 import { backOffMs } from './wakeUps';
@@ -15,8 +15,9 @@ const sameAs = (sent) => (item) => JSON.stringify(item) === JSON.stringify(sent)
 /**
  * The stored queue of edits. `send(item)` delivers one. An item leaves only when the server takes
  * it, or refuses it outright; a refused one is set aside for the member to retry or discard.
+ * Edits are stamped by `now()`.
  */
-export const createOutbox = ({ storage, send }) => {
+export const createOutbox = ({ storage, send, now }) => {
   const listeners = new Set();
   let state = null;
   let lastChange = Promise.resolve();
@@ -102,12 +103,15 @@ export const createOutbox = ({ storage, send }) => {
      * two quick taps add up; `stampAfter(stamp)` gives a time later than that stamp and our last.
      */
     add: (makeItem) =>
-      changeAndFlush(({ items, lastStamp }) => {
-        let stamp = lastStamp;
+      changeAndFlush(({ items, refused, lastStamp }) => {
+        // With nothing left to follow, a stamp from a clock that was once wrong is forgotten.
+        let stamp = items.length + refused.length > 0 ? lastStamp : null;
         const stampAfter = (seen) =>
-          (stamp = nextStamp(Date.now(), seen > (stamp ?? '') ? seen : stamp));
+          (stamp = nextStamp(now(), seen > (stamp ?? '') ? seen : stamp));
         const item = makeItem(items, stampAfter);
-        return item && { items: withItem(items, item), lastStamp: stamp };
+        if (!item) return null;
+        enforceRoomFor(items, item);
+        return { items: withItem(items, item), lastStamp: stamp };
       }),
 
     // Refused items go first, so that a later edit to the same day still wins.

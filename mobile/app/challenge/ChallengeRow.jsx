@@ -1,16 +1,16 @@
 import { countText } from '@fitness-benchmark-tracker/rules';
 import { useNavigation } from '@react-navigation/native';
 import ListRow from '../../components/ListRow';
-import { useCycleSessions } from '../../data/challenge';
+import { useCycleSessionCount } from '../../data/challenge';
 
 const ChallengeRow = () => {
   const navigation = useNavigation();
-  const { length } = useCycleSessions();
+  const count = useCycleSessionCount();
   return (
     <ListRow
       icon="fire"
       title="Challenge"
-      subtitle={`${countText(length, 'session')} this cycle`}
+      subtitle={`${countText(count, 'session')} this cycle`}
       onPress={() => navigation.navigate('Challenge')}
     />
   );

@@ -4,51 +4,78 @@ import {
   HABITS,
   percentOf,
 } from '@fitness-benchmark-tracker/rules';
-import { StyleSheet, View } from 'react-native';
+import { View } from 'react-native';
 import AppText from '../../components/AppText';
-import Card from '../../components/Card';
 import Icon from '../../components/Icon';
 import Ring from '../../components/Ring';
 import Row from '../../components/Row';
+import Touchable from '../../components/Touchable';
 import { HABIT_ICONS } from '../../constants/icons';
-import { space } from '../../constants/theme';
+import { corner, space } from '../../constants/theme';
+import { themedStyles } from '../../context/ThemeContext';
 import { useToday } from '../../context/TodayContext';
-import { useHabitDays } from '../../data/habits';
+import { useHabitHistory } from '../../data/habits';
 
-const HabitRing = ({ id, name, count }) => (
-  <View
-    accessible
-    role="img"
-    aria-label={`${name}: ${count} of ${HABIT_RING_DAYS} days`}
-    style={styles.habit}
-  >
-    <Ring percent={percentOf(count, HABIT_RING_DAYS)} size={48}>
-      <Icon name={HABIT_ICONS[id]} size={18} tone="text" />
-    </Ring>
-    <AppText kind="pill">{`${count}/${HABIT_RING_DAYS}`}</AppText>
-    <AppText kind="small" tone="secondary">
-      {name}
-    </AppText>
-  </View>
-);
+const HabitRing = ({ habit: { id, name }, count, isChosen, onChoose }) => {
+  const styles = useStyles();
+  const label = `${name}: ${count} of ${HABIT_RING_DAYS} days`;
+  const face = (
+    <>
+      <Ring percent={percentOf(count, HABIT_RING_DAYS)} size={48}>
+        <Icon name={HABIT_ICONS[id]} size={18} tone="text" />
+      </Ring>
+      <AppText kind="pill">{`${count}/${HABIT_RING_DAYS}`}</AppText>
+      <AppText kind="small" tone={isChosen ? 'text' : 'secondary'}>
+        {name}
+      </AppText>
+    </>
+  );
 
-const HabitRings = () => {
-  const { days } = useHabitDays();
-  const today = useToday();
-  return (
-    <Card label="Habits" aside={`Last ${HABIT_RING_DAYS} days`}>
-      <Row wraps gap={0} rowGap={space.m} style={styles.rings}>
-        {HABITS.map((habit) => (
-          <HabitRing key={habit.id} {...habit} count={habitRingDays(days, habit.id, today)} />
-        ))}
-      </Row>
-    </Card>
+  return onChoose ? (
+    <Touchable
+      aria-label={isChosen ? `${label}, shown alone` : label}
+      style={[styles.habit, isChosen && styles.chosen]}
+      onPress={() => onChoose(isChosen ? null : id)}
+    >
+      {face}
+    </Touchable>
+  ) : (
+    <View accessible role="img" aria-label={label} style={styles.habit}>
+      {face}
+    </View>
   );
 };
 
-const styles = StyleSheet.create({
-  rings: { marginHorizontal: -space.s },
-  habit: { flexGrow: 1, alignItems: 'center', gap: 3, paddingHorizontal: 1 },
-});
+/** A ring for each habit. With `onChoose`, a tap chooses that habit, and another lets it go. */
+const HabitRings = ({ chosenId, onChoose }) => {
+  const days = useHabitHistory();
+  const today = useToday();
+  return (
+    <Row wraps gap={0} rowGap={0} style={useStyles().rings}>
+      {HABITS.map((habit) => (
+        <HabitRing
+          key={habit.id}
+          habit={habit}
+          count={habitRingDays(days, habit.id, today)}
+          isChosen={habit.id === chosenId}
+          onChoose={onChoose}
+        />
+      ))}
+    </Row>
+  );
+};
+
+const useStyles = themedStyles((theme) => ({
+  rings: { marginHorizontal: -space.s, marginVertical: -space.xs },
+  habit: {
+    flexGrow: 1,
+    alignItems: 'center',
+    gap: 3,
+    paddingHorizontal: 1,
+    paddingVertical: 6,
+    borderRadius: corner.m,
+  },
+  chosen: { backgroundColor: theme.tints.accent },
+}));
 
 export default HabitRings;

@@ -1,47 +1,39 @@
-import { addDays, withCommas, HABIT_LIMITS, WATER_STEP_ML } from '@fitness-benchmark-tracker/rules';
+import { fluidOunces, HABIT_LIMITS, WATER_STEP_ML } from '@fitness-benchmark-tracker/rules';
 import BusyOverlay from '../../components/BusyOverlay';
 import Card from '../../components/Card';
-import FailureNotice from '../../components/FailureNotice';
 import Select from '../../components/Select';
-import { useMe } from '../../data/me';
+import WriteNotice from '../../components/WriteNotice';
 import { phoneDate } from '../../context/TodayContext';
-import { useAction } from '../../utils/useAction';
-import { useEditHabitDay } from '../../data/habits';
-import { useSaveSettings } from '../../data/settings';
+import { useHabitDay, useSetWaterGoal } from '../../data/habits';
+import { joinFacts } from '../../utils/format';
+import { millilitres, useShowsOunces } from './waterText';
 
 const { min, max } = HABIT_LIMITS.waterGoalMl;
-const GOALS = Array.from(
+const GOALS_ML = Array.from(
   { length: (max - min) / WATER_STEP_ML + 1 },
   (_, index) => min + index * WATER_STEP_ML,
-).map((value) => ({ value, label: `${withCommas(value)} ml` }));
+);
 
-const WaterGoal = () => {
-  const { settings } = useMe();
-  const saveSettings = useSaveSettings();
-  const editDay = useEditHabitDay();
-
-  // The new goal starts today; each earlier day keeps the goal that it had.
-  const change = useAction(async (waterGoalMl) => {
-    await editDay(addDays(phoneDate(), -1), (yesterday) => ({
-      waterGoalMl: yesterday.waterGoalMl,
-    }));
-    await saveSettings({ waterGoalMl });
-    await editDay(phoneDate(), () => ({ waterGoalMl }));
-  });
-
+const GoalPicker = ({ goalMl }) => {
+  const showsOunces = useShowsOunces();
+  const write = useSetWaterGoal();
+  const labelOf = (ml) => joinFacts(millilitres(ml), showsOunces && `${fluidOunces(ml)} fl oz`);
   return (
     <Card>
       <Select
         label="Daily water goal"
-        options={GOALS}
-        value={settings.waterGoalMl}
-        placeholder={`${withCommas(settings.waterGoalMl)} ml`}
-        onChange={change.run}
+        options={GOALS_ML.map((value) => ({ value, label: labelOf(value) }))}
+        value={goalMl}
+        placeholder={labelOf(goalMl)}
+        onChange={(waterGoalMl) => write.run({ date: phoneDate(), waterGoalMl })}
       />
-      <FailureNotice error={change.error} />
-      {change.busy && <BusyOverlay />}
+      <WriteNotice write={write} title="Goal not changed" />
+      {write.busy && <BusyOverlay />}
     </Card>
   );
 };
+
+/** Shows the goal that today's water is held to, so that the screen never has two. */
+const WaterGoal = () => <GoalPicker goalMl={useHabitDay().waterGoalMl} />;
 
 export default WaterGoal;

@@ -1,13 +1,17 @@
-import { addDays, HABIT_RING_DAYS, weekdayDate } from '@fitness-benchmark-tracker/rules';
+import { addDays, HABIT_RING_DAYS, ringWeeks, weekdayDate } from '@fitness-benchmark-tracker/rules';
 import { useState } from 'react';
 import AppText from '../../components/AppText';
 import Fill from '../../components/Fill';
 import IconButton from '../../components/IconButton';
 import Row from '../../components/Row';
 import { useToday } from '../../context/TodayContext';
-import DayCards from '../habits/DayCards';
+import { weekStart } from '../../services/weekStart';
+import Checklist from '../habits/Checklist';
 import HabitCalendar from '../habits/HabitCalendar';
+import Streaks from '../habits/Streaks';
+import Water from '../habits/Water';
 import WaterGoal from '../habits/WaterGoal';
+import HealthReadouts from '../health/HealthReadouts';
 import TabScreen from './TabScreen';
 
 const Habits = () => {
@@ -16,10 +20,12 @@ const Habits = () => {
   const [pick, setPick] = useState(null);
   const date = pick?.madeOn === today ? pick.date : today;
   const show = (picked) => setPick({ date: picked, madeOn: today });
+  const earlierDate = date === today ? undefined : date;
+  const weeks = ringWeeks(today, weekStart());
 
   return (
     <TabScreen membersOnly eyebrow={`Last ${HABIT_RING_DAYS} days`} title="Habits">
-      <HabitCalendar selected={date} onSelect={show} />
+      <HabitCalendar weeks={weeks} selected={date} onSelect={show} />
       <Row>
         <IconButton
           repeats
@@ -41,7 +47,10 @@ const Habits = () => {
           onPress={() => show(addDays(date, 1))}
         />
       </Row>
-      <DayCards date={date === today ? undefined : date} />
+      <Checklist date={earlierDate} />
+<Water date={earlierDate} />
+<HealthReadouts date={earlierDate} />
+<Streaks weeks={weeks} />
       <WaterGoal />
     </TabScreen>
   );

@@ -1,17 +1,21 @@
-import { countText } from '@fitness-benchmark-tracker/rules';
+import { countText, isVerified } from '@fitness-benchmark-tracker/rules';
 import Notice from '../../components/Notice';
-import { useMeQuery } from '../../data/me';
+import { useMe, useMeQuery } from '../../data/me';
 import { useOutbox, useOutboxState } from '../../data/outbox';
+
+const STILL_WORKS = 'Habits and sessions still save; scores need a connection.';
+const KEEPS_TRYING = 'The app keeps trying to connect.';
 
 const OfflineNotice = () => {
   const { error } = useMeQuery();
+  const { user } = useMe();
   if (!error) return null;
   return (
     <Notice
       tone="warning"
       icon="cloud-off-outline"
       title={error.code === 'no_network' ? 'Offline' : 'Cannot reach the server'}
-      message="Showing what this phone last saw. Habits and sessions still save; scores need a connection."
+      message={`Showing what this phone last saw. ${isVerified(user) ? STILL_WORKS : KEEPS_TRYING}`}
     />
   );
 };

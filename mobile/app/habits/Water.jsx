@@ -1,0 +1,64 @@
+import { fluidOunces, isHabitDone, WATER_LIMIT, WATER_STEP_ML } from '@fitness-benchmark-tracker/rules';
+import AppText from '../../components/AppText';
+import Card from '../../components/Card';
+import Fill from '../../components/Fill';
+import IconButton from '../../components/IconButton';
+import Row from '../../components/Row';
+import WriteNotice from '../../components/WriteNotice';
+import { phoneDate } from '../../context/TodayContext';
+import { useHabitDay, useTapWater } from '../../data/habits';
+import { haptics } from '../../services/haptics';
+import { millilitres, useShowsOunces } from './waterText';
+
+/** A day's water between its two steppers. With no `date`, today's. */
+const Water = ({ date }) => {
+  const day = useHabitDay(date);
+  const showsOunces = useShowsOunces();
+  const write = useTapWater();
+
+  const tap = (action) => {
+    haptics.tick();
+    write.run({ date: date ?? phoneDate(), action });
+  };
+
+  return (
+    <Card label="Water" aside={`Goal ${millilitres(day.waterGoalMl)}`}>
+      <Row>
+        <IconButton
+          icon="minus"
+          size={52}
+          repeats
+          label={`Remove ${millilitres(WATER_STEP_ML)}`}
+          disabled={day.waterMl === WATER_LIMIT.min}
+          onPress={() => tap('remove')}
+        />
+        <Fill>
+          <AppText
+            kind="hero"
+            tone={isHabitDone(day, 'hydration') ? 'success' : 'text'}
+            centered
+            aria-live="polite"
+          >
+            {millilitres(day.waterMl)}
+          </AppText>
+          {showsOunces && (
+            <AppText kind="note" tone="secondary" centered>
+              {`${fluidOunces(day.waterMl)} of ${fluidOunces(day.waterGoalMl)} fl oz`}
+            </AppText>
+          )}
+        </Fill>
+        <IconButton
+          icon="plus"
+          size={52}
+          repeats
+          label={`Add ${millilitres(WATER_STEP_ML)}`}
+          disabled={day.waterMl === WATER_LIMIT.max}
+          onPress={() => tap('add')}
+        />
+      </Row>
+      <WriteNotice write={write} />
+    </Card>
+  );
+};
+
+export default Water;
