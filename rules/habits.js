@@ -4,8 +4,6 @@ import { refusal } from './refusals.js';
 import { withCommas } from './text.js';
 import { WATER_LIMIT } from './water.js';
 
-export * from './water.js';
-
 export const HABITS = [
   { id: 'workout', name: 'Workout', counts: 'Any class or training session' },
   { id: 'hydration', name: 'Hydration', counts: 'Reaching your water goal' },

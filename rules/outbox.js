@@ -1,15 +1,14 @@
 import {
-  checkTapCount,
   emptyHabitDay,
   HEALTH_FIELDS,
   isSynced,
   mergeHabitDay,
   stampKeyOf,
-  waterAfter,
   withHabitDay,
 } from './habits.js';
 import { clampTo } from './limits.js';
 import { RefusalError } from './refusals.js';
+import { checkTapCount, waterAfter } from './water.js';
 
 // The edits that a phone has not yet had confirmed, oldest first. An item is one request:
 //   { kind: 'habitDay', id: date, waterGoalMl, changes }, and after a water tap `waterTaps` and `water`

@@ -1,25 +1,59 @@
+import { HABIT_RING_DAYS } from '@fitness-benchmark-tracker/rules';
+import Card from '../../components/Card';
 import RiseIn from '../../components/RiseIn';
 import { useMe } from '../../data/me';
-import { cycleStatus } from '../../utils/program';
+import { cycleStatus, openCycleIds } from '../../utils/program';
 import ChallengeRow from '../challenge/ChallengeRow';
-import DayCards from '../habits/DayCards';
+import Checklist from '../habits/Checklist';
+import CycleProgress from '../habits/CycleProgress';
 import HabitRings from '../habits/HabitRings';
+import Water from '../habits/Water';
+import HealthReadouts from '../health/HealthReadouts';
+import WeekCards from '../logging/WeekCards';
 import MovementRings from '../records/MovementRings';
 import NewRecords from '../records/NewRecords';
-import WeekCards from '../logging/WeekCards';
+import BenchmarkAlertsOffer from '../reminders/BenchmarkAlertsOffer';
 import TabScreen from './TabScreen';
 
-const BLOCKS = [WeekCards, MovementRings, HabitRings, DayCards, ChallengeRow];
-
-const Dashboard = () => (
-  <TabScreen membersOnly eyebrow={cycleStatus(useMe())} title="Dashboard">
-    <NewRecords />
-    {BLOCKS.map((Block, order) => (
-      <RiseIn key={order} order={order}>
-        <Block />
-      </RiseIn>
-    ))}
-  </TabScreen>
+const HabitSummary = () => (
+  <Card label="Habits" aside={`Last ${HABIT_RING_DAYS} days`}>
+    <HabitRings />
+  </Card>
 );
+
+// Each of these draws nothing most of the time.
+const PROMPTS = [BenchmarkAlertsOffer];
+
+// Each inner list rises in as one block, and has a part that always draws.
+const WHILE_TESTING = [
+  [WeekCards, ...PROMPTS],
+  [MovementRings],
+  [Checklist, Water],
+  [HabitSummary, HealthReadouts, ChallengeRow],
+];
+
+const BETWEEN_TESTS = [
+  [Checklist],
+  [Water, ...PROMPTS],
+  [CycleProgress, WeekCards],
+  [ChallengeRow, HabitSummary, HealthReadouts, MovementRings],
+];
+
+const Dashboard = () => {
+  const me = useMe();
+  const blocks = openCycleIds(me).length > 0 ? WHILE_TESTING : BETWEEN_TESTS;
+  return (
+    <TabScreen membersOnly eyebrow={cycleStatus(me)} title="Dashboard">
+      <NewRecords />
+      {blocks.map((parts, order) => (
+        <RiseIn key={order} order={order}>
+          {parts.map((Part, index) => (
+            <Part key={index} />
+          ))}
+        </RiseIn>
+      ))}
+    </TabScreen>
+  );
+};
 
 export default Dashboard;
