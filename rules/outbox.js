@@ -33,7 +33,11 @@ export const nextStamp = (nowMs, lastStamp) =>
 export const habitDayItem = (day, { values = {}, source, taps = [] }, stampAfter) => {
   const changes = Object.entries(values).map(([field, value]) => [
     field,
-    { value, editedAt: stampAfter(day.stamps[stampKeyOf(field, { source })]), ...(source && { source }) },
+    {
+      value,
+      editedAt: stampAfter(day.stamps[stampKeyOf(field, { source })]),
+      ...(source && { source }),
+    },
   ]);
   if (changes.length + taps.length === 0) return null;
   return {

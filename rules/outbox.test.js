@@ -1,8 +1,11 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
 import {
+  clockOffset,
   daysEndingOn,
   emptyHabitDay,
+  enforceRoomFor,
+  habitDayItem,
   habitDaysWithPending,
   nextStamp,
   sessionsWithPending,
@@ -52,8 +55,42 @@ test('an edit made while its day is being sent stays in the queue', () => {
 });
 
 test('a sync does not displace a typed figure that is still waiting', () => {
-  const [item] = queueOf(edit({ steps: at(1, 100) }), edit({ steps: at(2, 4000, 'health') }));
-  assert.equal(item.changes.steps.value, 100);
+  const items = queueOf(edit({ steps: at(1, 100) }), edit({ steps: at(2, 4000, 'health') }));
+  assert.equal(habitDaysWithPending([], items)[0].steps, 100);
+});
+
+test('a sync counts after a clearing that is still waiting', () => {
+  const typed = { ...emptyHabitDay(DAY, 2000), steps: 100, source: 'manual' };
+  const items = queueOf(edit({ steps: at(1, null) }), edit({ steps: at(2, 4000, 'health') }));
+  const [{ steps, source }] = habitDaysWithPending([typed], items);
+  assert.deepEqual([steps, source], [4000, 'health']);
+});
+
+const glassOn = (day, id) =>
+  habitDayItem(day, { taps: [{ id, action: 'add', ml: 250 }] }, (seen) => nextStamp(0, seen));
+
+test('waiting water taps show once, even when the server has them and its reply was lost', () => {
+  const before = { ...emptyHabitDay(DAY, 2000), waterMl: 1000 };
+  const first = glassOn(before, 'a');
+  const items = queueOf(first, glassOn(habitDaysWithPending([before], [first])[0], 'b'));
+  assert.equal(items[0].waterTaps.length, 2);
+  for (const waterMl of [1000, 1250, 1500]) {
+    assert.equal(habitDaysWithPending([{ ...before, waterMl }], items)[0].waterMl, 1500);
+  }
+});
+
+test("a tap past the day's limit is refused on the phone", () => {
+  const glass = (id) => glassOn(emptyHabitDay(DAY, 2000), id);
+  const glasses = (count) => queueOf(...Array.from({ length: count }, (_, id) => glass(id)));
+  enforceRoomFor(glasses(199), glass('last'));
+  assert.throws(() => enforceRoomFor(glasses(200), glass('extra')), /up to 200 times/);
+});
+
+test('a wrong clock is corrected, and a slow answer moves no right one', () => {
+  const serverNow = new Date(1_000_000).toISOString();
+  assert.equal(clockOffset(1_599_950, serverNow, 1_600_050), -599_950);
+  assert.equal(clockOffset(399_950, serverNow, 400_050), 599_950);
+  assert.equal(clockOffset(999_000, serverNow, 1_060_000), 0);
 });
 
 test("waiting edits show on top of the server's day", () => {

@@ -97,7 +97,12 @@ export default [
     arrange: async ({ gym }) => {
       const api = await gym.as(MEMBER);
       for (const type of ['Run', 'Class']) {
-        await api('POST', '/challenge-sessions', { id: randomUUID(), date: TODAY, minutes: 30, type });
+        await api('POST', '/challenge-sessions', {
+          id: randomUUID(),
+          date: TODAY,
+          minutes: 30,
+          type,
+        });
       }
     },
     prepare: async (parts) => {

@@ -92,6 +92,8 @@ export const useSetWaterGoal = defineWrite('setWaterGoal', {
   findOut: async ({ cache }, { date, waterGoalMl }) => {
     const { settings, habitDays } = await freshMe(cache);
     const goals = [settings, habitDayAmong(habitDays, date, settings.waterGoalMl)];
-    return goals.every((each) => each.waterGoalMl === waterGoalMl) && { waterGoalMl, habitDays: [] };
+    return (
+      goals.every((each) => each.waterGoalMl === waterGoalMl) && { waterGoalMl, habitDays: [] }
+    );
   },
 });

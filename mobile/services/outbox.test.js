@@ -11,7 +11,7 @@ const session = (id) => () => ({ kind: 'session', id, session: { id } });
 const offline = () => Promise.reject(new RefusalError({ code: 'no_network' }));
 
 const started = async (send, storage = createMemberStorage('member')) => {
-  const outbox = createOutbox({ storage, send });
+  const outbox = createOutbox({ storage, send, now: () => Date.now() });
   await outbox.start();
   return outbox;
 };
@@ -53,6 +53,17 @@ test('stamps never go back, through a restart and a clock that does', async () =
   const second = await started(offline);
   await second.add(water(500));
   expect(stampOf(second) > stampOf(first)).toBe(true);
+});
+
+test('a stamp from a clock that was a year ahead is forgotten once it is sent', async () => {
+  const send = jest.fn().mockResolvedValue();
+  const outbox = await started(send);
+  for (const now of ['2028-01-06T18:00:00.000Z', '2027-01-06T18:00:00.000Z']) {
+    jest.setSystemTime(Date.parse(now));
+    await outbox.add(water(250));
+    await jest.advanceTimersByTimeAsync(500);
+    expect(send.mock.lastCall[0].changes.waterMl.editedAt).toBe(now);
+  }
 });
 
 test('an edit that cannot be stored is reported, and is not shown as saved', async () => {

@@ -1,7 +1,7 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
-import { HABIT_TOGGLES, isHabitDone } from '#rules';
-import { accepted, NOW, openGym, refused, TODAY } from '../testing/gym.js';
+import { addDays, DAY_MS, HABIT_TOGGLES, isHabitDone } from '#rules';
+import { accepted, atOnce, NOW, openGym, refused, TODAY } from '../testing/gym.js';
 
 const at = (time, value, source) => ({ value, editedAt: `${TODAY}T${time}:00-05:00`, source });
 
@@ -88,4 +88,85 @@ test('a phone east of its gym may be on tomorrow, and no phone is on the day aft
   refused(await put({ waterMl: at('08:00', -250) }), 400, 'out_of_range', /Water/);
   refused(await put(tick, TODAY, { waterGoalMl: 5001 }), 400, 'out_of_range', /goal/);
   refused(await member.get('/habit-days?from=2027-03-02&to=2027-03-01'), 400, 'out_of_range');
+});
+
+const glass = (id, time, action = 'add') => ({
+  id,
+  action,
+  ml: 250,
+  editedAt: at(time).editedAt,
+});
+
+test('water taps add to a total, a replay adds nothing, and a later total replaces them', async (t) => {
+  const { edit } = await withMember(t);
+  const tap = async (...waterTaps) => (await edit(undefined, TODAY, { waterTaps })).waterMl;
+  await edit({ waterMl: at('08:00', 1500) });
+  assert.equal(await tap(glass('a', '09:00')), 1750);
+  assert.equal(await tap(glass('a', '09:00'), glass('b', '09:30')), 2000);
+  assert.equal((await edit({ waterMl: at('09:15', 500) })).waterMl, 750);
+  assert.equal(await tap(glass('a', '09:00'), glass('late', '09:10')), 750);
+  assert.equal((await edit({ waterMl: at('10:00', 100) })).waterMl, 100);
+  assert.equal(await tap(glass('c', '11:00', 'remove')), 0);
+});
+
+test('simultaneous taps all count, up to a limit that spares the rest of the day', async (t) => {
+  const { edit, put, member } = await withMember(t);
+  const glasses = (from, count) => ({
+    waterTaps: Array.from({ length: count }, (_, index) => glass(`${from}-${index}`, '09:00')),
+  });
+  await atOnce(10, (phone) => edit({}, TODAY, glasses(phone, 2)));
+  assert.equal((await member.me()).habitDays[0].waterMl, 5000);
+  await edit({}, TODAY, glasses('more', 180));
+  refused(await put({}, TODAY, glasses('extra', 1)), 409, 'limit_reached', /200 times/);
+  const day = await edit({ waterMl: at('10:00', 750) }, TODAY, glasses('more', 180));
+  assert.equal(day.waterMl, 750);
+});
+
+test('an empty edit and a tap with no amount are refused', async (t) => {
+  const { put } = await withMember(t);
+  refused(await put({}), 400, 'invalid_input', /changes/);
+  const waterTaps = [{ ...glass('a', '09:00'), ml: undefined }];
+  refused(await put({}, TODAY, { waterTaps }), 400, 'out_of_range', /Water/);
+});
+
+test("a fast phone's edit, replayed, does not beat one made since", async (t) => {
+  const { edit, clock } = await withMember(t);
+  const fast = { workout: at('12:10', true) };
+  await edit(fast);
+  clock.set(at('12:01').editedAt);
+  await edit({ workout: at('12:01', false) });
+  for (const time of ['12:02', '12:30']) {
+    clock.set(at(time).editedAt);
+    assert.equal((await edit(fast)).workout, false);
+  }
+});
+
+test("an edit is kept when the server's clock has stepped back two minutes", async (t) => {
+  const { edit, clock } = await withMember(t);
+  await edit({ workout: at('12:00', true) });
+  clock.set(at('11:59').editedAt);
+  assert.equal((await edit({ workout: at('12:01', false) })).workout, false);
+});
+
+test('no new day is made over 1,100 days back, and a stored one can still be edited', async (t) => {
+  const { put, clock } = await withMember(t);
+  const tick = (value) => ({ workout: { value, editedAt: new Date(clock()).toISOString() } });
+  refused(await put(tick(true), addDays(TODAY, -1100)), 400, 'out_of_range', /1,100 days/);
+  accepted(await put(tick(true), addDays(TODAY, -1099)));
+  clock.advance(5 * DAY_MS);
+  assert.equal(accepted(await put(tick(false), addDays(TODAY, -1099))).habitDay.workout, false);
+});
+
+test("a new water goal moves the account's and today's together, and no earlier day's", async (t) => {
+  const { edit, member } = await withMember(t);
+  await edit({ waterMl: at('08:00', 2000) });
+  const setGoal = (waterGoalMl) => member.put('/water-goal', { date: TODAY, waterGoalMl });
+  for (const waterGoalMl of [3000, 3000, 2500]) accepted(await setGoal(waterGoalMl));
+  refused(await setGoal(999), 400, 'out_of_range', /goal/);
+  const { settings, habitDays } = await member.me();
+  assert.deepEqual(
+    [...habitDays, settings].map(({ waterGoalMl }) => waterGoalMl),
+    [2000, 2500, 2500],
+  );
+  assert.equal(habitDays[1].waterMl, 2000);
 });

@@ -43,7 +43,8 @@ const SessionForm = ({ isListed }) => {
   });
 
   const log = () => {
-    if (minutes.check()) write.run({ date: pickedDate ?? phoneDate(), minutes: minutes.value, type });
+    if (minutes.check())
+      write.run({ date: pickedDate ?? phoneDate(), minutes: minutes.value, type });
   };
 
   const pick = (date) => {

@@ -53,9 +53,7 @@ const EndOfList = ({ history: { groups, error, isFetching, retry, showMore } }) 
           actions={[{ label: 'Load again', onPress: retry }]}
         />
       )}
-      {showMore && (
-        <Button kind="quiet" label="Show older sessions" onPress={showMore} />
-      )}
+      {showMore && <Button kind="quiet" label="Show older sessions" onPress={showMore} />}
     </>
   );
 };
@@ -75,7 +73,11 @@ const SessionHistory = ({ history }) => {
       <WriteNotice write={write} title="Session not deleted" />
       {history.isDeleting && <Waiting />}
       {history.groups.map(({ cycleId, sessions, count }) => (
-        <Group key={cycleId} label={cycleName(cycleId)} count={count && countText(count, 'session')}>
+        <Group
+          key={cycleId}
+          label={cycleName(cycleId)}
+          count={count && countText(count, 'session')}
+        >
           {sessions.map((session) => (
             <SessionRow key={session.id} session={session} onDelete={setDoomed} />
           ))}

@@ -14,7 +14,10 @@ const CycleProgress = () => {
   if (week < 1) return null;
 
   return (
-    <Card label={`Week ${week} of ${weeks}`} aside={`Ends ${shortDate(addDays(cycle.endDate, -1))}`}>
+    <Card
+      label={`Week ${week} of ${weeks}`}
+      aside={`Ends ${shortDate(addDays(cycle.endDate, -1))}`}
+    >
       <Row aria-hidden gap={space.xs}>
         {Array.from({ length: weeks }, (_, index) => (
           <View key={index} style={[styles.week, index < week && styles.reached]} />

@@ -1,4 +1,9 @@
-import { fluidOunces, isHabitDone, WATER_LIMIT, WATER_STEP_ML } from '@fitness-benchmark-tracker/rules';
+import {
+  fluidOunces,
+  isHabitDone,
+  WATER_LIMIT,
+  WATER_STEP_ML,
+} from '@fitness-benchmark-tracker/rules';
 import AppText from '../../components/AppText';
 import Card from '../../components/Card';
 import Fill from '../../components/Fill';

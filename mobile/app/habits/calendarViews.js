@@ -7,7 +7,10 @@ import { HABITS, habitsDoneOn, hasRestDays, isHabitDone } from '@fitness-benchma
 const EVERY_HABIT = {
   countOn: habitsDoneOn,
   tints: [null, 0, 1, 2, 3, 3],
-  words: Array.from({ length: HABITS.length + 1 }, (_, count) => `${count} of ${HABITS.length} habits`),
+  words: Array.from(
+    { length: HABITS.length + 1 },
+    (_, count) => `${count} of ${HABITS.length} habits`,
+  ),
   legend: [
     [0, '0'],
     [1, '1'],

@@ -36,7 +36,9 @@ const SyncNote = ({ isTypedIn }) => {
   const { status, storeName } = useHealth();
   if (status !== 'connected') return null;
   const lead = isTypedIn ? 'This day no longer syncs' : 'Once you save, this day stops syncing';
-  return <Notice message={`${lead} from ${storeName}. Clear both steps and sleep to sync it again.`} />;
+  return (
+    <Notice message={`${lead} from ${storeName}. Clear both steps and sleep to sync it again.`} />
+  );
 };
 
 const StepsAndSleep = ({ navigation, route }) => {
@@ -78,7 +80,13 @@ const StepsAndSleep = ({ navigation, route }) => {
       <SyncNote isTypedIn={day.source === 'manual'} />
       <WriteNotice write={write} />
       <Card>
-        <NumberField label="Steps" step={500} startAt={5000} onSubmitEditing={save} {...steps.input} />
+        <NumberField
+          label="Steps"
+          step={500}
+          startAt={5000}
+          onSubmitEditing={save}
+          {...steps.input}
+        />
       </Card>
       <Card>
         <NumberField label="Sleep hours" startAt={7} onSubmitEditing={save} {...hours.input} />

@@ -48,9 +48,9 @@ const Habits = () => {
         />
       </Row>
       <Checklist date={earlierDate} />
-<Water date={earlierDate} />
-<HealthReadouts date={earlierDate} />
-<Streaks weeks={weeks} />
+      <Water date={earlierDate} />
+      <HealthReadouts date={earlierDate} />
+      <Streaks weeks={weeks} />
       <WaterGoal />
     </TabScreen>
   );
