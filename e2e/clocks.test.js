@@ -87,3 +87,49 @@ scene(
     assert.deepEqual(await workoutDays(gym, '2027-01-06'), ['2027-01-13']);
   },
 );
+
+scene(
+  'a dialog left open over midnight acts on its own day',
+  async ({ gym, open }) => {
+    const api = await gym.as(MEMBER);
+    const waterMl = { value: 2500, editedAt: '2027-01-06T20:00:00Z' };
+    await api('PUT', '/habit-days/2027-01-06', { changes: { waterMl } });
+    const phone = await open(MEMBER);
+    await phone.tap('Hydration', 'checkbox');
+    await letPass(gym, phone, 20 * MINUTE_MS);
+    await phone.sees('0 of 5 done');
+    await phone.sees('Jan 6 drops from 2,500 ml to 1,750 ml');
+    await Promise.all([phone.page.waitForResponse('**/habit-days/*'), phone.tap('Untick')]);
+    const { habitDays } = await api('GET', '/habit-days?from=2027-01-06');
+    assert.deepEqual(
+      habitDays.map((day) => [day.date, day.waterMl]),
+      [['2027-01-06', 1750]],
+    );
+  },
+  { now: '2027-01-07T05:50:00Z' },
+);
+
+scene(
+  'an offline phone that is 10 minutes fast does not beat a later edit',
+  async ({ gym, open }) => {
+    const phone = await open(MEMBER);
+    await phone.context.clock.setSystemTime(gym.clock() + 10 * MINUTE_MS);
+    await phone.relaunch();
+    await phone.page.waitForFunction(() =>
+      Object.values(localStorage).some((text) => /"clockOffsetMs":-\d{6}/.test(text)),
+    );
+    await phone.loseSignal();
+    await phone.tap('Workout', 'checkbox');
+    await phone.sees('Waiting to sync');
+
+    await letPass(gym, phone, 5 * MINUTE_MS);
+    const workout = { value: false, editedAt: new Date(gym.clock()).toISOString() };
+    await (
+      await gym.as(MEMBER)
+    )('PUT', '/habit-days/2027-01-06', { changes: { workout } });
+    await letPass(gym, phone, 15 * MINUTE_MS);
+    await phone.regainSignal();
+    await phone.sees('0 of 5 done');
+    assert.deepEqual(await workoutDays(gym, '2027-01-06'), []);
+  },
+);

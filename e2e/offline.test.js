@@ -1,6 +1,6 @@
 import assert from 'node:assert/strict';
 import { DEMO_PASSWORD } from '../server/stand-in/demoGym.js';
-import { COACH, MEMBER } from './support/gym.js';
+import { COACH, MEMBER, PENDING } from './support/gym.js';
 import { scene } from './support/scene.js';
 import { enterCode, signInWith } from './support/steps.js';
 
@@ -12,16 +12,17 @@ const openOffline = async (open) => {
 };
 
 scene(
-  'check 11: a tick made offline survives a restart and reaches a second device',
+  'check 11: a tick made offline survives a restart and reaches a second device, and water adds up',
   async ({ open }) => {
     const phone = await openOffline(open);
+    await phone.tap('Add 250 ml');
     await phone.tap('Stretching', 'checkbox');
     await phone.isTicked('Stretching');
     await phone.sees('Waiting to sync');
 
     const second = await open(MEMBER);
-    await second.tap('Add 250 ml');
-    await second.sees(/^250 ml$/);
+    for (let glass = 0; glass < 6; glass += 1) await second.tap('Add 250 ml');
+    await second.sees(/^1,500 ml$/);
     await second.seesNo('Waiting to sync');
     await second.isTicked('Stretching', false);
 
@@ -31,11 +32,11 @@ scene(
     await phone.regainSignal();
     await phone.seesNo('Waiting to sync');
     await phone.seesNo('Offline');
-    await phone.sees(/^250 ml$/);
+    await phone.sees(/^1,750 ml$/);
 
     await second.foreground();
     await second.isTicked('Stretching');
-    await second.sees(/^250 ml$/);
+    await second.sees(/^1,750 ml$/);
   },
 );
 
@@ -83,13 +84,28 @@ scene('a tap paints while the server is still thinking', async ({ gym, open }) =
   await phone.sees('Waiting to sync');
 });
 
-scene('the timer alone sends the queue when the server comes back', async ({ gym, open }) => {
-  const phone = await open(MEMBER);
+scene(
+  'timers alone send the queue and clear Offline when the server comes back',
+  async ({ gym, open }) => {
+    const phone = await open(MEMBER);
+    await phone.isOn('Dashboard');
+    await gym.set({ offline: true });
+    await Promise.all([phone.page.waitForEvent('requestfailed'), phone.tap('Workout', 'checkbox')]);
+    await phone.tap('Refresh');
+    await phone.sees('Habits and sessions still save');
+    await gym.set({ offline: null });
+    await phone.sees('1 of 5 done');
+    await phone.seesNo('Offline');
+  },
+);
+
+scene('a pending member is not told that habits still save', async ({ gym, open }) => {
+  const phone = await open(PENDING);
   await phone.isOn('Dashboard');
   await gym.set({ offline: true });
-  await Promise.all([phone.page.waitForEvent('requestfailed'), phone.tap('Workout', 'checkbox')]);
-  await gym.set({ offline: null });
-  await phone.sees('1 of 5 done');
+  await phone.tap('Refresh');
+  await phone.sees('Offline');
+  await phone.seesNo('still save');
 });
 
 scene('a refusal is shown, blocks nothing, and can be tried again', async ({ gym, open }) => {
@@ -146,17 +162,30 @@ scene('the queue outlives an expired token', async ({ gym, open }) => {
   await phone.sees('1 of 5 done');
 });
 
-scene('offline, the days and the cycle still move on', async ({ open }) => {
-  const phone = await openOffline(open);
-  await phone.context.clock.setSystemTime('2027-01-16T18:00:00Z');
-  await phone.relaunch();
-  await phone.sees('Q1 2027 · 69 days left');
-  await phone.sees('Next benchmark week opens Jun 17');
+scene(
+  'offline, the days and the cycle still move on, and a session keeps its place as it syncs',
+  async ({ gym, open }) => {
+    const phone = await openOffline(open);
+    await phone.context.clock.setSystemTime('2027-01-16T18:00:00Z');
+    await phone.relaunch();
+    await phone.sees('Q1 2027 · 69 days left');
+    await phone.sees('Next benchmark week opens Jun 17');
 
-  await phone.context.clock.setSystemTime('2027-03-27T18:00:00Z');
-  await phone.relaunch();
-  await phone.tap('Decide later');
-  await phone.tap(/^Challenge/);
-  await phone.tap('Log session');
-  await phone.sees('Q2 2027 · 1 session');
-});
+    await phone.context.clock.setSystemTime('2027-03-27T18:00:00Z');
+    await phone.relaunch();
+    await phone.tap('Decide later');
+    await phone.tap(/^Challenge/);
+    await phone.tap('Log session');
+    await phone.sees('Q2 2027 · 1 session');
+
+    // Only the session gets through, so the cached cycle is still the one that has ended.
+    await gym.set({ now: '2027-03-27T18:00:00Z' });
+    await phone.context.route('**/challenge-sessions', (route) =>
+      route.request().method() === 'POST' ? route.continue() : route.abort(),
+    );
+    await phone.foreground();
+    await phone.seesNo('Waiting to sync');
+    await phone.sees('Q2 2027 · 1 session');
+    await phone.sees(/^Delete Strength, Mar 27/, 'button');
+  },
+);
