@@ -34,7 +34,7 @@ const MonthHeader = ({ month, addMonth }) => (
         <AppText
           kind="headline"
           centered
-        >{`${monthName(month.toString('yyyy-MM-dd'))} ${month.getFullYear()}`}</AppText>
+        >{`${monthName(month.toString('yyyy-MM-dd'))} ${month.toString('yyyy')}`}</AppText>
       </Fill>
       <IconButton
         bare

@@ -5,6 +5,7 @@ const [MONDAY, SUNDAY] = [0, 6];
 // In a browser expo-localization gives no first day, and not every browser has one to give.
 const inBrowser = () => {
   const [{ languageTag, regionCode }] = getLocales();
+  // eslint-disable-next-line no-restricted-properties -- Only called where it exists.
   const locale = Intl.Locale && new Intl.Locale(languageTag);
   const weekInfo = locale?.getWeekInfo?.() ?? locale?.weekInfo;
   if (weekInfo) return weekInfo.firstDay - 1;

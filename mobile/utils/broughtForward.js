@@ -1,10 +1,5 @@
-import {
-  addDays,
-  cycleOfDay,
-  daysBetween,
-  deviceDay,
-  shiftCycle,
-} from '@fitness-benchmark-tracker/rules';
+import { addDays, cycleOfDay, daysBetween, shiftCycle } from '@fitness-benchmark-tracker/rules';
+import { localDay } from './localTime';
 
 /** A cached `GET /me` answer, moved on by the days that the phone has seen pass since it came. */
 export const broughtForward = (me, phoneDay) => {
@@ -20,9 +15,7 @@ export const broughtForward = (me, phoneDay) => {
     today,
     cycle,
     nextCycle: asScheduled(shiftCycle(cycle.id, 1)),
-    lateEntries: me.lateEntries.filter(
-      ({ expiresAt }) => deviceDay(Date.parse(expiresAt)) >= phoneDay,
-    ),
+    lateEntries: me.lateEntries.filter(({ expiresAt }) => localDay(expiresAt) >= phoneDay),
     ...(cycle.id !== me.cycle.id && { division: null, goals: [] }),
   };
 };

@@ -34,9 +34,6 @@ export const selectSessionsInCycle = (db, userId, cycle) =>
 
 export const selectCycleSessionCount = (db, userId, cycle) => counted(inCycle(db, userId, cycle));
 
-export const sessionsInCycle = (db, userId, cycle) =>
-  selectSessionsInCycle(db, userId, cycle).execute();
-
 /** `position` is a `sessionPosition`; with none, the page starts at the newest session. */
 export const sessionsBefore = (db, userId, position, limit) =>
   newestFirst(sessionsOf(db, userId))
