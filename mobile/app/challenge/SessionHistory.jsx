@@ -63,9 +63,9 @@ const SessionHistory = ({ history }) => {
   const [doomed, setDoomed] = useState(null);
   const write = useDeleteSession();
 
-  const remove = () => {
+  const remove = ({ id }) => {
     setDoomed(null);
-    write.run({ id: doomed.id });
+    write.run({ id });
   };
 
   return (
@@ -91,7 +91,7 @@ const SessionHistory = ({ history }) => {
           title="Delete this session?"
           message={sessionText(doomed)}
           confirmLabel="Delete"
-          onConfirm={remove}
+          onConfirm={() => remove(doomed)}
           onCancel={() => setDoomed(null)}
         />
       )}
