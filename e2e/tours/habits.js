@@ -1,7 +1,7 @@
 import { randomUUID } from 'node:crypto';
 import { MEMBER } from '../support/gym.js';
 
-// The Wednesday of week 5, long after the demo gym's benchmark week.
+// The Wednesday of week 5.
 const BETWEEN_TESTS = '2027-02-03T18:00:00Z';
 
 const visitChallenge = async ({ gym, phone, stop }) => {
@@ -59,6 +59,8 @@ export default async function habits({ gym, open, stop }) {
   await stop(phone, 'sign-out-dialog', 'not sent yet');
 
   await gym.set({ offline: null, now: BETWEEN_TESTS });
+  // The demo gym has moved its week to the start of the cycle.
+  await gym.db.deleteFrom('benchmarkWeeks').execute();
   const later = await open(MEMBER);
   for (const habit of ['Workout', 'Sleep']) await later.tap(habit, 'checkbox');
   for (let glass = 0; glass < 5; glass += 1) await later.tap('Add 250 ml');
