@@ -1,43 +1,71 @@
-import { isBannerTrue, withScore } from '@fitness-benchmark-tracker/rules';
+import { bannerFor, readBanner, withScore } from '@fitness-benchmark-tracker/rules';
 import { skipToken, useQuery, useQueryClient } from '@tanstack/react-query';
-import { ME, useMe } from './me';
-import { amendCache, STORED } from './cache';
+import { STORED } from './cache';
+import { amendMe, freshMe, ME, useMe } from './me';
+import { defineWrite } from './write';
 
-export const BANNERS = ['banners'];
+const BANNERS = ['banners'];
+
+/**
+ * Takes the answer to a save, an edit or a hide, before its score goes into the cache. It keeps a
+ * banner that was earned, and drops for good any that is no longer true, so that an unhide never
+ * brings one back.
+ */
+export const keepBanner = (cache, answer) => {
+  const { scores } = cache.getQueryData(ME);
+  const scoresAfter = withScore(scores, answer.score);
+  const earned = answer.newRecord ? [bannerFor(scores, answer)] : [];
+  cache.setQueryData(BANNERS, (stored = []) => {
+    const kept = stored.filter((banner) => readBanner(scoresAfter, banner));
+    const isNew = ({ scoreId }) => !kept.some((banner) => banner.scoreId === scoreId);
+    return [...kept, ...earned.filter(isNew)];
+  });
+};
 
 /** Puts a confirmed score, and any banner it earned, where every screen reads it at once. */
 export const useKeepScore = () => {
   const cache = useQueryClient();
   return (score, banner) => {
-    amendCache(cache, ME, ({ scores }) => ({ scores: withScore(scores, score) }));
-    const { scores } = cache.getQueryData(ME);
-    // Dropped for good, so that an unhide never brings a banner back.
-    cache.setQueryData(BANNERS, (earlier = []) =>
-      [banner, ...earlier.filter(({ scoreId }) => scoreId !== banner?.scoreId)].filter(
-        (each) => each && isBannerTrue(each, scores),
-      ),
-    );
+    keepBanner(cache, { score, newRecord: Boolean(banner), previousBest: banner?.previousBest });
+    amendMe(cache, ({ scores }) => ({ scores: withScore(scores, score) }));
   };
 };
 
-/** The new-PR banners not yet dismissed, newest first; with `movementId`, only that one's. */
+/**
+ * The news not yet dismissed; with `movementId`, only that one's. `records` are the new PRs, each
+ * `{ score, beaten }`, and `unseen` the scores that a coach has entered, PR or not.
+ */
 export const useBanners = (movementId) => {
   const cache = useQueryClient();
   const { scores } = useMe();
   const { data: stored = [] } = useQuery({ queryKey: BANNERS, queryFn: skipToken, meta: STORED });
-  const isShown = (banner) => !movementId || banner.movementId === movementId;
+  const isShown = (each) => !movementId || each.movementId === movementId;
+  const unseen = scores.filter((score) => score.isUnseen && isShown(score));
+  const own = stored.filter(
+    (banner) => isShown(banner) && !unseen.some(({ id }) => id === banner.scoreId),
+  );
+  const banners = [...own, ...unseen.map(({ id, value }) => ({ scoreId: id, value }))];
   return {
-    // Checked again here, since another phone may have changed the score.
-    banners: stored
-      .filter((banner) => isShown(banner) && isBannerTrue(banner, scores))
-      .map((banner) => ({
-        ...banner,
-        loadKg: scores.find(({ id }) => id === banner.scoreId).loadKg,
-      })),
-    dismiss: () =>
+    records: banners.map((banner) => readBanner(scores, banner)).filter(Boolean),
+    unseen,
+    dismissOwn: () =>
       cache.setQueryData(
         BANNERS,
         stored.filter((banner) => !isShown(banner)),
       ),
   };
 };
+
+/** Tells the server that a coach's entries were seen, so that no other phone shows them as news. */
+export const useMarkSeen = defineWrite('markSeen', {
+  send: ({ api }, ids) =>
+    Promise.all(ids.map((id) => api.patch(`scores/${id}`, { isUnseen: false }))),
+  keep: ({ cache }, _, ids) =>
+    amendMe(cache, ({ scores }) => ({
+      scores: scores.map((score) =>
+        ids.includes(score.id) ? { ...score, isUnseen: false } : score,
+      ),
+    })),
+  findOut: async ({ cache }, ids) =>
+    (await freshMe(cache)).scores.every(({ id, isUnseen }) => !isUnseen || !ids.includes(id)),
+});

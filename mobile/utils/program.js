@@ -29,11 +29,23 @@ export const openCycleIds = ({ cycle, today, lateEntries }) => [
 export const unloggedMovements = (scores, cycleId) =>
   MOVEMENTS.filter(({ id }) => !scoreInCycle(scores, id, cycleId));
 
+// These two take `me` for this cycle, or any quarter from `useQuarter`.
+
 export const ownTarget = ({ targets, division }, movementId) =>
   entryFor(targets, movementId, division);
 
 export const ownGoal = ({ goals }, movementId) =>
   goals.find((goal) => goal.movementId === movementId)?.targetValue ?? null;
 
-export const nextRecordText = (scores, movement) =>
-  `${scoreText(movement, gapToNextRecord(scores, movement.id))} more than your latest sets a new PR.`;
+export const aimsOf = (quarter, movementId) => ({
+  target: ownTarget(quarter, movementId),
+  goal: ownGoal(quarter, movementId),
+});
+
+/** For a movement that has a PR. */
+export const nextRecordText = (scores, movement) => {
+  const gap = gapToNextRecord(scores, movement.id);
+  return gap === null
+    ? 'Your PR is the highest score that can be logged.'
+    : `${scoreText(movement, gap)} more than your latest sets a new PR.`;
+};

@@ -8,13 +8,11 @@ import Row from '../../components/Row';
 import Touchable from '../../components/Touchable';
 import { space } from '../../constants/theme';
 import { useMe } from '../../data/me';
-import { useLoadUnit } from '../../data/units';
 import { ownTarget } from '../../utils/program';
 
 const MovementRings = () => {
   const navigation = useNavigation();
   const me = useMe();
-  const loadUnit = useLoadUnit();
 
   return (
     <Card label="Targets" aside={me.division && divisionName(me.division)}>
@@ -32,7 +30,6 @@ const MovementRings = () => {
                 movement={movement}
                 target={target}
                 cycleId={me.cycle.id}
-                loadUnit={loadUnit}
                 {...movementRing(me.scores, movement.id, target)}
               />
             </Touchable>

@@ -1,86 +1,57 @@
-import { scoreText, loadText, movementById, unitWord } from '@fitness-benchmark-tracker/rules';
-import { View } from 'react-native';
-import { corner, space } from '../../constants/theme';
-import { themedStyles } from '../../context/ThemeContext';
-import { joinFacts } from '../../utils/format';
-import { useRisingNumber } from '../../utils/useRisingNumber';
+import { StyleSheet, View } from 'react-native';
 import AppText from '../../components/AppText';
-import IconButton from '../../components/IconButton';
-import IconDisc from '../../components/IconDisc';
+import Fill from '../../components/Fill';
+import Icon from '../../components/Icon';
 import Row from '../../components/Row';
+import { space, TOUCH_SIZE } from '../../constants/theme';
+import { joinFacts } from '../../utils/format';
+import BannerFrame from './BannerFrame';
+import RisingScore from './RisingScore';
+import { useRecordWords } from './useRecordWords';
 
-const loadsText = ({ loadKg, previousLoadKg }, loadUnit) => {
-  if (loadKg === null)
-    return previousLoadKg !== null && `was at ${loadText(loadUnit, previousLoadKg)}`;
-  const [now, before] = [loadKg, previousLoadKg ?? loadKg].map((kg) => loadText(loadUnit, kg));
-  return now === before ? `at ${now}` : `at ${now}, was ${before}`;
-};
-
-const marginText = (banner, loadUnit) => {
-  const { movementId, value, previousBest } = banner;
-  const margin =
-    previousBest === null
-      ? 'Your first score'
-      : `+${scoreText(movementById(movementId), value - previousBest)} over ${previousBest}`;
-  return joinFacts(margin, loadsText(banner, loadUnit));
-};
-
-export const spokenRecord = (banner, loadUnit) => {
-  const movement = movementById(banner.movementId);
-  return `New PR: ${movement.name}, ${scoreText(movement, banner.value)}. ${marginText(banner, loadUnit)}`;
-};
-
-/** `others` are further new PRs, named in one line so that four banners never stack. */
-const RecordBanner = ({ banner, others = [], loadUnit, onDismiss }) => {
-  const styles = useStyles();
-  const movement = movementById(banner.movementId);
-  const figure = useRisingNumber(banner.previousBest ?? 0, banner.value);
-  const also =
-    others.length > 0 &&
-    `Also: ${others.map(({ movementId }) => movementById(movementId).name).join(', ')}`;
-
+const RecordLine = ({ record }) => {
+  const { movement, margin, caveat, origin, spoken } = useRecordWords(record);
+  const notes = joinFacts(caveat, origin);
   return (
-    <Row gap={0} style={styles.banner}>
-      <View
-        accessible
-        role="alert"
-        aria-label={joinFacts(spokenRecord(banner, loadUnit), also)}
-        style={styles.news}
-      >
-        <Row gap={space.m} wraps>
-          <IconDisc name="trophy" />
-          <View style={styles.words}>
-            <AppText kind="eyebrow" tone="accent">
-              New PR
+    <View accessible role="alert" aria-label={spoken}>
+      <Row wraps gap={space.m} rowGap={0}>
+        <Fill style={styles.words}>
+          <AppText kind="button">{movement.name}</AppText>
+          <AppText kind="note">{margin}</AppText>
+          {notes ? (
+            <AppText kind="note" tone="secondary">
+              {notes}
             </AppText>
-            <AppText kind="button">{movement.name}</AppText>
-          </View>
-          {/* Hidden from screen readers, which would read out every step of the count. */}
-          <AppText kind="hero" tone="accent" aria-hidden>
-            {figure}
-            <AppText kind="strong" tone="accent">{` ${unitWord(movement, banner.value)}`}</AppText>
-          </AppText>
-        </Row>
-        <AppText kind="note">
-          {[marginText(banner, loadUnit), also].filter(Boolean).join('\n')}
-        </AppText>
-      </View>
-      <IconButton bare icon="close" tone="secondary" label="Dismiss banner" onPress={onDismiss} />
-    </Row>
+          ) : null}
+        </Fill>
+        <RisingScore record={record} />
+      </Row>
+    </View>
   );
 };
 
-const useStyles = themedStyles((theme) => ({
-  banner: {
-    alignItems: 'flex-start',
-    paddingVertical: 13,
-    paddingLeft: space.l,
-    paddingRight: space.xs,
-    borderRadius: corner.l,
-    backgroundColor: theme.bannerTint,
-  },
-  news: { flex: 1, gap: space.s, paddingTop: 3 },
-  words: { flexGrow: 1, flexShrink: 1, gap: 2 },
-}));
+/** Every new PR in one card, so that four banners never stack. */
+const RecordBanner = ({ records, onDismiss }) => (
+  <BannerFrame onDismiss={onDismiss}>
+    <Row style={styles.heading}>
+      <Icon name="trophy" />
+      <AppText kind="button" tone="accent" style={styles.title}>
+        {records.length === 1 ? 'New PR' : `${records.length} new PRs`}
+      </AppText>
+    </Row>
+    {records.map((record) => (
+      <RecordLine key={`${record.score.id} ${record.score.value}`} record={record} />
+    ))}
+  </BannerFrame>
+);
+
+const styles = StyleSheet.create({
+  heading: { paddingRight: TOUCH_SIZE },
+  title: { flexShrink: 1 },
+  words: { minWidth: '55%' },
+});
 
 export default RecordBanner;
+
+// Until the score form announces through ScoreOutcome.
+export const spokenRecord = () => '';
