@@ -44,7 +44,7 @@ export const useBanners = (movementId) => {
   const own = stored.filter(
     (banner) => isShown(banner) && !unseen.some(({ id }) => id === banner.scoreId),
   );
-  const banners = [...own, ...unseen.map(({ id, value }) => ({ scoreId: id, value }))];
+  const banners = [...own, ...unseen.map((score) => bannerFor(scores, { score, previousBest: score.previousBest }))];
   return {
     records: banners.map((banner) => readBanner(scores, banner)).filter(Boolean),
     unseen,

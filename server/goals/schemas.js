@@ -1,9 +1,11 @@
 import { movementId, number, object, string } from '../http/schemas.js';
 
-export const goal = object({
+export const goalFields = {
   id: string,
   userId: string,
   cycleId: string,
   movementId,
   targetValue: number,
-});
+};
+
+export const goal = object(goalFields);

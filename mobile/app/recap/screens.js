@@ -1,3 +1,4 @@
+import Recap from './Recap';
 import WeekSummary from './WeekSummary';
 
-export default { verified: { WeekSummary } };
+export default { verified: { Recap, WeekSummary } };
