@@ -2,13 +2,7 @@ import { shiftCycle } from './cycles.js';
 import { LOAD_UNITS, loadIn } from './loads.js';
 import { movementById } from './movements.js';
 import { shownLoadKg } from './racks.js';
-import {
-  beatsRecord,
-  highestScore,
-  meetsGoal,
-  personalRecord,
-  visibleScores,
-} from './records.js';
+import { beatsRecord, highestScore, meetsGoal, personalRecord, visibleScores } from './records.js';
 
 // A PR and a ring go by reps alone. Whatever else is said of two scores also weighs their loads.
 

@@ -44,7 +44,10 @@ export const useBanners = (movementId) => {
   const own = stored.filter(
     (banner) => isShown(banner) && !unseen.some(({ id }) => id === banner.scoreId),
   );
-  const banners = [...own, ...unseen.map((score) => bannerFor(scores, { score, previousBest: score.previousBest }))];
+  const banners = [
+    ...own,
+    ...unseen.map((score) => bannerFor(scores, { score, previousBest: score.previousBest })),
+  ];
   return {
     records: banners.map((banner) => readBanner(scores, banner)).filter(Boolean),
     unseen,

@@ -59,5 +59,7 @@ export const monthSpans = (db, table, userId) =>
 
 export const sessionTotals = (db, userId, cycle) =>
   selectCycleSessionCount(db, userId, cycle)
-    .select(({ cast, fn, lit }) => cast(fn.coalesce(fn.sum('minutes'), lit(0)), 'integer').as('minutes'))
+    .select(({ cast, fn, lit }) =>
+      cast(fn.coalesce(fn.sum('minutes'), lit(0)), 'integer').as('minutes'),
+    )
     .executeTakeFirstOrThrow();

@@ -37,7 +37,8 @@ export const quarterRoutes = async (app) => {
     '/quarters',
     {
       schema: {
-        summary: 'Each quarter that holds a record, newest first, with its division, targets and goals',
+        summary:
+          'Each quarter that holds a record, newest first, with its division, targets and goals',
         response: answers({ quarters: listOf(quarter) }),
       },
     },

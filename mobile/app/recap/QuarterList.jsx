@@ -41,9 +41,7 @@ const QuarterList = () => {
   const { scores, cycle } = useMe();
   const { listed, quarterOf } = useQuarters({ fetches: false });
   const { count, drawn, showMore } = useShownCount(FIRST_SHOWN);
-  const cycleIds = [
-    ...new Set([cycle.id, ...[...scores, ...listed].map(({ cycleId }) => cycleId)]),
-  ]
+  const cycleIds = [...new Set([cycle.id, ...[...scores, ...listed].map(({ cycleId }) => cycleId)])]
     .sort()
     .reverse();
 

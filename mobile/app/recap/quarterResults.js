@@ -1,9 +1,4 @@
-import {
-  countText,
-  judgeScore,
-  MOVEMENTS,
-  scoreInCycle,
-} from '@fitness-benchmark-tracker/rules';
+import { countText, judgeScore, MOVEMENTS, scoreInCycle } from '@fitness-benchmark-tracker/rules';
 import { joinFacts } from '../../utils/format';
 import { aimsOf } from '../../utils/program';
 

@@ -8,12 +8,14 @@ import ListRow from '../../components/ListRow';
 import Row from '../../components/Row';
 import { resultText } from '../../utils/format';
 import ScoreMarks from './ScoreMarks';
+import { useJudge } from './useJudge';
 
 const FIRST_SHOWN = 8;
 
 /** Every quarter's score, newest first. Hidden ones stay listed, so that they can come back. */
 const ScoreHistory = ({ movement, scores, loadUnit, onToggleHidden }) => {
   const navigation = useNavigation();
+  const judge = useJudge();
   const [showsAll, setShowsAll] = useState(false);
   return (
     <Group label="History" count={countText(scores.length, 'quarter')}>
@@ -43,7 +45,7 @@ const ScoreHistory = ({ movement, scores, loadUnit, onToggleHidden }) => {
               subtitle={quarter}
               trailing={actions}
             >
-              <ScoreMarks movement={movement} score={score} scores={scores} />
+              <ScoreMarks score={score} judged={judge(score)} />
             </ListRow>
           );
         })}
