@@ -1,5 +1,5 @@
-// The four movements, drawn on a grid of 48. `body` is the athlete's limbs, `trunk` the thicker
-// line from shoulder to hip, `cords` thin lines, and `weights` filled shapes.
+// The four movements, drawn on a grid of 48. `solids` are filled, with a hole where two overlap.
+// `trunk`, `limbs` and `lines` are strokes, from thick to thin.
 
 const disc = (x, y, radius) =>
   `M${x - radius} ${y}a${radius} ${radius} 0 1 0 ${2 * radius} 0a${radius} ${radius} 0 1 0 ${-2 * radius} 0z`;
@@ -14,28 +14,28 @@ export const PICTOGRAM_GRID = 48;
 
 export const PICTOGRAMS = {
   'ski-erg': {
-    solids: disc(23.5, 9.5, 4.5) + disc(39.5, 37.5, 6.5) + block(33, 1, 12, 4.5),
-    trunk: 'M18 17 8.500 27',
-    limbs: 'M8.5 27 17 34.500 11 44.500M18 17 24.500 24.500 31 20',
-    lines: 'M31 20 35.500 4M42 4V36M28 45.500H46',
+    solids:
+      disc(21.5, 10, 4.5) + disc(38.5, 38.5, 6.5) + disc(38.5, 38.5, 2.2) + block(32, 1.5, 12, 4.5),
+    trunk: 'M16.5 18 7.5 27.5',
+    limbs: 'M7 28.5 15.5 35.5 10 44.5M17 18 23.5 25.5 30 21',
+    lines: 'M30.3 20.5 34.5 4M41 4V33M29 45.5H46',
   },
   'floor-press': {
-    solids: disc(5.5, 35, 4.5) + block(7, 6, 5, 14) + block(21, 6, 5, 14),
-    trunk: 'M16.500 36.500H28',
-    limbs: 'M16.500 36V13M28 37 37.500 25 44 38',
-    lines: 'M5.500 13H27.500M2 43.500H46',
+    solids: disc(5.5, 34.5, 4.5) + block(7.5, 6, 5, 13) + block(20.5, 6, 5, 13),
+    trunk: 'M16.5 35.5H27.5',
+    limbs: 'M16.5 35V12.500M29 36 37.5 24.5 44 37',
+    lines: 'M6 12.500H27M2 42.5H46',
   },
   'barbell-deadlift': {
-    solids: disc(24, 7, 4.5) + block(3, 23, 5.5, 18) + block(39.5, 23, 5.5, 18),
-    trunk: 'M24 17V25M19.500 17H28.500',
-    limbs:
-      'M17.500 16.500 13.500 32M30.500 16.500 34.500 32M23 26 19.500 36V44.500M25 26 28.500 36V44.500',
-    lines: 'M1.200 32H46.800',
+    solids: disc(24, 6.5, 4.5) + block(3, 24, 5.5, 18) + block(39.5, 24, 5.5, 18),
+    trunk: 'M24 16.5V25',
+    limbs: 'M13 32.5 16.5 15.250H31.500L35 32.5M22.75 25.5 19 44.5M25.25 25.5 29 44.5',
+    lines: 'M1.2 33H46.8',
   },
   'goblet-squat': {
-    solids: disc(21, 6, 4.5) + block(29, 7.5, 12, 4.5) + block(29, 20, 12, 4.5),
-    trunk: 'M18 15.500 11.500 32',
-    limbs: 'M11.500 33 29 32.500 21 44.500H28M18 15.500 24 23 34 16',
-    lines: 'M35 9V22',
+    solids: disc(20.5, 6, 4.5) + block(27.5, 8, 11, 4.5) + block(27.5, 22.5, 11, 4.5),
+    trunk: 'M18 16 12.5 32',
+    limbs: 'M12.5 33.250H30L22 44.5H29M18.5 16 22.5 22 33 16.5',
+    lines: 'M33 10V24',
   },
 };
