@@ -1,6 +1,7 @@
 import assert from 'node:assert/strict';
-import { MEMBER } from './support/gym.js';
+import { MEMBER, NEWCOMER } from './support/gym.js';
 import { scene } from './support/scene.js';
+import { ALERTS_OFFER, reachAlertsOffer } from './support/alertsOffer.js';
 import { pick } from './support/steps.js';
 
 scene(
@@ -51,15 +52,67 @@ scene(
 );
 
 scene(
-  'reminder settings are saved, and the browser says that it cannot show them',
+  'the reminder keeps its time when switched off and on, and its list opens there',
   async ({ gym, open }) => {
     const phone = await open(MEMBER);
+    const flip = () => phone.tap('Daily habit reminder', 'switch');
     await phone.tab('Profile');
     await phone.sees('Notifications are unavailable here');
-    await phone.tap('Daily habit reminder', 'switch');
-    await pick(phone, 'Remind me at', '7:30 AM');
-    await phone.sees('Remind me at: 7:30 AM', 'button');
+    await flip();
+    await pick(phone, 'Remind me at', '9:30 PM');
+    await phone.sees('Remind me at: 9:30 PM', 'button');
+    await flip();
+    await phone.seesNo('Remind me at');
+    await phone.waitForCache('"habitReminderTime":null');
+    await phone.relaunch();
+    await phone.tab('Profile');
+    await flip();
+    await phone.sees('Remind me at: 9:30 PM', 'button');
     const { settings } = await (await gym.as(MEMBER))('GET', '/me');
-    assert.equal(settings.habitReminderTime, '07:30');
+    assert.equal(settings.habitReminderTime, '21:30');
+
+    await phone.tap('Remind me at: 9:30 PM');
+    await phone.page.waitForFunction(() => {
+      const row = document.querySelector('[role=option][aria-selected=true]');
+      const box = row?.getBoundingClientRect();
+      return box && row.contains(document.elementFromPoint(box.x + 20, box.y + 20));
+    });
   },
 );
+
+scene(
+  'the second half of a double tap does not close a list from its backdrop',
+  async ({ open }) => {
+    const phone = await open(MEMBER);
+    const { clock, mouse } = phone.page;
+    await phone.tab('Profile');
+    await phone.tap('Daily habit reminder', 'switch');
+    await phone.sees(/^Remind me at: /, 'button');
+    await clock.pauseAt((await phone.page.evaluate(() => Date.now())) + 2000);
+    await phone.tap(/^Remind me at: /);
+    await clock.runFor(390);
+    await phone.sees('Remind me at', 'listbox');
+    await mouse.click(4, 4);
+    await clock.runFor(200);
+    await phone.sees('Remind me at', 'listbox');
+    await mouse.click(4, 4);
+    await clock.resume();
+    await phone.seesNo('Remind me at', 'listbox');
+  },
+);
+
+scene('alerts are offered once, after the first division', async ({ gym, open }) => {
+  const phone = await open(NEWCOMER);
+  await reachAlertsOffer({ gym, phone });
+  await phone.tap('No thanks');
+  await phone.seesNo(ALERTS_OFFER);
+
+  await gym.set({ now: '2027-03-26T18:00:00Z' });
+  await phone.waitForCache('"alertsOffer":"answered"');
+  await (
+    await gym.as(NEWCOMER)
+  )('POST', '/division-choice', { division: 'elite' });
+  await phone.relaunch();
+  await phone.waitForCache('"division":"elite"');
+  await phone.seesNo(ALERTS_OFFER);
+});

@@ -30,6 +30,13 @@ test.each(['gym.test', 'https://', 'ftp://gym.test'])('%s is not an address', (A
   expect(() => configWith({ API_URL })).toThrow('API_URL must look like');
 });
 
+test('a blank APP_NAME keeps the default names', () => {
+  expect(configWith({ APP_NAME: ' ' })).toMatchObject({
+    name: 'Fitness Benchmark Tracker',
+    ios: { infoPlist: { CFBundleDisplayName: 'Benchmark' } },
+  });
+});
+
 test('an owner sets one identity and build number for both stores', () => {
   expect(configWith({ APP_ID: 'test.gym.app', BUILD_NUMBER: '7' })).toMatchObject({
     ios: { bundleIdentifier: 'test.gym.app', buildNumber: '7' },

@@ -1,6 +1,7 @@
-import { MEMBER } from '../support/gym.js';
+import { ALERTS_OFFER, reachAlertsOffer } from '../support/alertsOffer.js';
+import { MEMBER, NEWCOMER } from '../support/gym.js';
 
-export default async function device({ open, stop }) {
+export default async function device({ gym, open, stop }) {
   const phone = await open(MEMBER);
   await phone.tab('Habits');
   await phone.tap('Enter by hand');
@@ -12,4 +13,8 @@ export default async function device({ open, stop }) {
   await phone.tap('Health connection', 'switch');
   await stop(phone, 'health-dialog', 'Allow steps and sleep?');
   await phone.tap('Allow');
+
+  const newcomer = await open(NEWCOMER);
+  await reachAlertsOffer({ gym, phone: newcomer });
+  await stop(newcomer, 'alerts-offer', ALERTS_OFFER);
 }

@@ -6,7 +6,7 @@ import { deviceHealth } from './deviceHealth.android';
 
 jest.mock('expo', () => ({ isRunningInExpoGo: jest.fn() }));
 jest.mock('react-native-health-connect', () => ({
-  SdkAvailabilityStatus: { SDK_AVAILABLE: 3 },
+  SdkAvailabilityStatus: { SDK_UNAVAILABLE_PROVIDER_UPDATE_REQUIRED: 2, SDK_AVAILABLE: 3 },
   getSdkStatus: jest.fn(),
   initialize: jest.fn(),
   requestPermission: jest.fn(),
@@ -20,7 +20,7 @@ const DAY = '2027-01-06';
 const BLANK = [{ date: DAY, steps: null, sleepMinutes: null }];
 const READ_STEPS = { accessType: 'read', recordType: 'Steps' };
 const READ_SLEEP = { accessType: 'read', recordType: 'SleepSession' };
-const [NEEDS_INSTALL, AVAILABLE] = [2, 3];
+const [ANDROID_8, NEEDS_INSTALL, AVAILABLE] = [1, 2, 3];
 const [AWAKE, OUT_OF_BED, DEEP, AWAKE_IN_BED] = [1, 3, 5, 7];
 
 const times = (start, end) => ({
@@ -46,12 +46,19 @@ test('Expo Go never reaches the library', async () => {
   expect(healthConnect.getSdkStatus).not.toHaveBeenCalled();
 });
 
-test('without Health Connect there is no store, and the link opens the app’s settings', async () => {
-  healthConnect.getSdkStatus.mockResolvedValue(NEEDS_INSTALL);
-  expect(await deviceHealth.isAvailable()).toBe(false);
-  expect(await deviceHealth.read([DAY])).toEqual(BLANK);
+test('Android 8 has no store, and the link opens the app’s settings', async () => {
+  healthConnect.getSdkStatus.mockResolvedValue(ANDROID_8);
+  expect(await deviceHealth.availability()).toBe('unavailable');
   await deviceHealth.openSettings();
   expect(Linking.openSettings).toHaveBeenCalled();
+});
+
+test('without Health Connect, the link leads to its Play page', async () => {
+  healthConnect.getSdkStatus.mockResolvedValue(NEEDS_INSTALL);
+  expect(await deviceHealth.availability()).toBe('installable');
+  expect(await deviceHealth.read([DAY])).toEqual(BLANK);
+  await deviceHealth.openSettings();
+  expect(Linking.openURL).toHaveBeenCalledWith(expect.stringMatching(/play.*apps\.healthdata$/));
   expect(healthConnect.initialize).not.toHaveBeenCalled();
   expect(healthConnect.openHealthConnectSettings).not.toHaveBeenCalled();
 });
@@ -87,7 +94,9 @@ test('steps are the store’s aggregate, and sleep is not queried without its pe
 });
 
 test('withdrawn permission reads as no data, without a query or a prompt', async () => {
+  expect(await deviceHealth.hasAccess()).toBe(true);
   healthConnect.getGrantedPermissions.mockResolvedValue([]);
+  expect(await deviceHealth.hasAccess()).toBe(false);
   expect(await deviceHealth.read([DAY])).toEqual(BLANK);
   expect(healthConnect.aggregateRecord).not.toHaveBeenCalled();
   expect(healthConnect.requestPermission).not.toHaveBeenCalled();

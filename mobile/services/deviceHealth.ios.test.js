@@ -40,7 +40,7 @@ beforeEach(() => {
 
 test('Expo Go never reaches the library', async () => {
   isRunningInExpoGo.mockReturnValue(true);
-  expect(await deviceHealth.isAvailable()).toBe(false);
+  expect(await deviceHealth.availability()).toBe('unavailable');
   expect(await deviceHealth.connect()).toBe(false);
   expect(await deviceHealth.read([DAY])).toEqual(BLANK);
   expect(healthKit.isHealthDataAvailable).not.toHaveBeenCalled();
@@ -70,6 +70,13 @@ test('sleep alone is enough to connect', async () => {
 test('an empty store, which is how iOS denies, gives no connection and no figure', async () => {
   expect(await deviceHealth.connect()).toBe(false);
   expect(await deviceHealth.read([DAY])).toEqual(BLANK);
+});
+
+test('access given or withdrawn in Health is seen without a prompt', async () => {
+  expect(await deviceHealth.hasAccess()).toBe(false);
+  storeCounts(12);
+  expect(await deviceHealth.hasAccess()).toBe(true);
+  expect(healthKit.requestAuthorization).not.toHaveBeenCalled();
 });
 
 test('steps are the store’s own sum over the local day, as a whole number', async () => {

@@ -2,7 +2,7 @@ import { fakeNotifications } from '../testing/fakeDevice';
 import { notifier } from './notifier.js';
 import { notifier as webNotifier } from './notifier.web';
 
-const { library, scheduled, setPermission } = fakeNotifications;
+const { library, scheduled, setPermission, showsInOpenApp } = fakeNotifications;
 
 const week = (first, last) => ({
   benchmarkWeekStart: `2027-${first}`,
@@ -24,6 +24,22 @@ describe('the habit reminder', () => {
     await notifier.scheduleHabitReminder('20:00');
     await notifier.scheduleHabitReminder('07:05');
     expect(scheduled()).toMatchObject([{ trigger: { type: 'daily', hour: 7, minute: 5 } }]);
+  });
+
+  test('replaces the first release’s, and returns to daily when a day is unticked', async () => {
+    await library.scheduleNotificationAsync({
+      identifier: 'habit-reminder',
+      trigger: { type: 'daily' },
+    });
+    await notifier.scheduleHabitReminder('20:00', '2027-01-06');
+    expect(scheduled().map(({ trigger }) => trigger.type)).not.toContain('daily');
+    await notifier.scheduleHabitReminder('20:00', null);
+    expect(scheduled()).toMatchObject([{ trigger: { type: 'daily', hour: 20 } }]);
+  });
+
+  test('shows when it falls due with the app open', async () => {
+    await notifier.scheduleHabitReminder('20:00');
+    expect(await showsInOpenApp(scheduled()[0])).toBe(true);
   });
 
   test('stays off when turned on and off in quick succession, and spares the alerts', async () => {
@@ -59,6 +75,23 @@ describe('benchmark alerts', () => {
     await notifier.setBenchmarkAlerts(true, [Q1]);
     await notifier.setBenchmarkAlerts(false);
     expect(scheduled()).toMatchObject([{ trigger: { type: 'daily' } }]);
+  });
+});
+
+describe('the clock’s end', () => {
+  test('follows a restart, is never early, and is left to an open app to sound', async () => {
+    notifier.scheduleClockEnd(Date.now() + 70_000);
+    notifier.cancelClockEnd();
+    await notifier.scheduleClockEnd(Date.now() + 80_400);
+    expect(alertDates()).toEqual([new Date(Date.now() + 81_000)]);
+    expect(await showsInOpenApp(scheduled()[0])).toBe(false);
+    await notifier.cancelClockEnd();
+    expect(scheduled()).toEqual([]);
+  });
+
+  test('is not scheduled once it has passed, which iOS refuses', async () => {
+    await notifier.scheduleClockEnd(Date.now() - 1);
+    expect(scheduled()).toEqual([]);
   });
 });
 

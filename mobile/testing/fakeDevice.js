@@ -10,6 +10,7 @@ export const fakeSecureStore = {
   values: () => [...secrets.values()].map(({ value }) => value),
   backedUp: () => [...secrets.values()].filter(({ access }) => access === WHEN_UNLOCKED),
   library: {
+    __esModule: true,
     WHEN_UNLOCKED_THIS_DEVICE_ONLY,
     getItemAsync: async (key, options) => secrets.get(itemName(key, options))?.value ?? null,
     setItemAsync: async (key, value, options) => {
@@ -81,4 +82,13 @@ export const fakeNotifications = {
     cancelScheduledNotificationAsync: async (identifier) => void scheduled.delete(identifier),
     cancelAllScheduledNotificationsAsync: async () => scheduled.clear(),
   },
+};
+
+/** The app comes back to the front. React Native's own mock only records who listens. */
+export const returnToApp = () => {
+  const { calls, results } = require('react-native').AppState.addEventListener.mock;
+  const isListening = (index) => results[index].value.remove.mock.calls.length === 0;
+  for (const [name, listener] of calls.filter((_, index) => isListening(index))) {
+    if (name === 'change') listener('active');
+  }
 };
