@@ -4,7 +4,7 @@ import { test } from 'node:test';
 import { sql } from 'kysely';
 import { DAY_MS } from '#rules';
 import { callRoute } from '../testing/callRoute.js';
-import { accepted, openGym, PASSWORD, refused } from '../testing/gym.js';
+import { accepted, openGym, PASSWORD, Q1, refused } from '../testing/gym.js';
 import { registeredRoutes } from '../testing/routes.js';
 import { sampleCalls } from '../testing/sampleCalls.js';
 import { askForCode, enterCode, finishFlow, newcomer } from '../testing/signIn.js';
@@ -24,7 +24,7 @@ const filledTables = (rows) => Object.keys(rows).filter((table) => rows[table].l
 
 test('deleting an account leaves no row about it in any table, and frees email and phone', async (t) => {
   const gym = await openGym(t);
-  const [coach, bystander] = [await gym.addCoach(), await gym.addMember()];
+  const bystander = await gym.addMember();
   const awayCoach = await gym.addCoach({ facilityId: gym.away.id });
   accepted(await bystander.log(30));
   const before = await allRows(gym.db);
@@ -34,14 +34,14 @@ test('deleting an account leaves no row about it in any table, and frees email a
   const member = { ...(await gym.addMember(contact)), ...contact };
   const calls = await sampleCalls(gym, member);
   for (const route of await registeredRoutes()) {
-    const caller = route.access === 'staff' ? route.url.includes('late-entries') && coach : member;
-    const isRecord = route.access === 'verified' || caller === coach;
-    if (isRecord) accepted(await callRoute(caller, route, calls[route.name]));
+    if (route.access === 'verified') accepted(await callRoute(member, route, calls[route.name]));
   }
-  accepted(
-    await member.post('/membership-requests', { facilityId: gym.away.id, membershipNumber: 'B-1' }),
-  );
+  const move = { facilityId: gym.away.id, membershipNumber: 'B-1' };
+  accepted(await member.post('/membership-requests', move));
   accepted(await awayCoach.get('/staff/members'));
+  // Written directly, since no one is both between gyms and granted late entry.
+  const lateEntry = { userId: member.id, cycleId: Q1, expiresAt: '2999-01-01T00:00:00.000Z' };
+  await gym.db.insertInto('lateEntries').values(lateEntry).execute();
   await gym.stranger.post('/auth/signin', { email: member.email, password: 'nope' });
   const during = await allRows(gym.db);
   const unused = Object.keys(during).filter(
