@@ -10,15 +10,19 @@ const scoresThisCycle = async (gym) => {
   return scores.filter(({ cycleId }) => cycleId === cycle.id).map(({ value }) => value);
 };
 
-// The stand-in's dropReply loses one reply, which the automatic retry heals. This loses them all.
+// The stand-in's dropReply loses one reply, which the automatic retry heals. This loses them all,
+// and the phone cannot ask what happened either.
 const saveWithNoReply = async (open, reps) => {
   const phone = await open(MEMBER);
   await openForm(phone, 'Deadlift');
+  await phone.loseSignal();
   await phone.loseReplies('**/scores');
   await saveScore(phone, reps);
-  await phone.sees('Score not saved');
+  await phone.sees('Could not confirm');
   return phone;
 };
+
+const letSavesThrough = (phone) => phone.context.route('**/scores', (route) => route.continue());
 
 scene(
   'one lost reply heals by itself: one score, one banner, no question',
@@ -38,7 +42,7 @@ scene(
     const phone = await saveWithNoReply(open, 39);
 
     await gym.set({ now: AFTER_THE_WEEK });
-    await phone.regainSignal();
+    await letSavesThrough(phone);
     await phone.tap('Try again');
     await phone.sees(/^New PR: Deadlift, 39 reps. \+1 rep over 38/, 'alert');
     assert.deepEqual(await scoresThisCycle(gym), [39]);
@@ -49,10 +53,10 @@ scene(
   'other digits after a lost reply are not mistaken for the first save',
   async ({ gym, open }) => {
     const phone = await saveWithNoReply(open, 39);
-    await phone.regainSignal();
+    await letSavesThrough(phone);
     await phone.type('Reps', '41');
     await phone.tap('Try again');
-    await phone.sees('Old, 39 reps, 45 kg', 'group');
+    await phone.sees('Old, 39 reps, 100 lb', 'group');
     await phone.tap('Replace');
     await phone.isOn('Score saved');
     assert.deepEqual(await scoresThisCycle(gym), [41]);
@@ -82,7 +86,7 @@ scene(
     await openMovement(phone, 'Deadlift');
     await phone.sees(/^PR, 38 reps/, 'group');
     await phone.tap('Hide Q3 2026 score');
-    await phone.sees('Score not changed');
+    await phone.sees('Could not confirm');
     await phone.tap('Log score');
     await saveScore(phone, 39);
     await phone.sees('Scores need a connection');
@@ -95,22 +99,19 @@ scene(
   },
 );
 
-scene(
-  'a slow save shows the spinner, then times out and can be confirmed',
-  async ({ gym, open }) => {
-    const phone = await open(MEMBER);
-    await openForm(phone, 'Deadlift');
-    await gym.set({ delayMs: 120_000 });
-    await saveScore(phone, 39);
-    await phone.sees('Waiting for the server');
-    await phone.context.clock.fastForward(15_000);
-    await phone.sees('The server took too long');
+scene('a slow save says so, then times out and can be confirmed', async ({ gym, open }) => {
+  const phone = await open(MEMBER);
+  await openForm(phone, 'Deadlift');
+  await gym.set({ delayMs: 120_000 });
+  await saveScore(phone, 39);
+  await phone.sees('Still sending');
+  await phone.context.clock.fastForward(15_000);
+  await phone.sees('The server took too long');
 
-    await gym.set({ delayMs: null });
-    await phone.tap('Try again');
-    await phone.sees(/^New PR: Deadlift, 39 reps/, 'alert');
-  },
-);
+  await gym.set({ delayMs: null });
+  await phone.tap('Try again');
+  await phone.sees(/^New PR: Deadlift, 39 reps/, 'alert');
+});
 
 scene(
   'a week that closes under an open form refuses the save and says what to do',
@@ -121,14 +122,16 @@ scene(
     await saveScore(phone, 39);
     await phone.sees(/has closed\. The next one opens Jun 17, 2027\. Ask a coach/);
     assert.equal(await phone.field('Reps').inputValue(), '39');
+    await phone.waitForCache('"today":"2027-01-20"');
+    await phone.sees('Log score · Q1 2027');
   },
 );
 
-scene('late entry opens the missed quarter, and the score lands in it', async ({ gym, open }) => {
+scene('late entry opens the missed quarter, judged by its own division', async ({ gym, open }) => {
   const member = await gym.as(MEMBER);
   const { user, cycle: missed } = await member('GET', '/me');
   await gym.set({ now: '2027-03-27T18:00:00Z' });
-  await member('POST', '/division-choice', { division: 'pro' });
+  await member('POST', '/division-choice', { division: 'elite' });
   const phone = await open(MEMBER);
   await phone.sees('Q2 starts in 5 days');
   await phone.sees('Next benchmark week opens Jun 17');
@@ -143,6 +146,7 @@ scene('late entry opens the missed quarter, and the score lands in it', async ({
   await phone.foreground();
   await phone.tap('Log Q1 2027 score');
   await phone.sees('Late entry · Q1 2027');
+  await phone.sees('Target, 40 reps, 100 lb', 'group');
   await saveScore(phone, 40);
   await phone.sees(/^New PR/, 'alert');
   const { scores } = await member('GET', '/scores');
@@ -179,11 +183,12 @@ scene('an edit whose reply was lost can be taken back', async ({ gym, open }) =>
   const phone = await open(MEMBER);
   await openMovement(phone, 'Deadlift');
   await phone.tap('Edit Q4 2026 score');
+  await phone.loseSignal();
   await phone.loseReplies('**/scores/*');
   await phone.type('Reps', '83');
   await phone.tap('Save changes');
-  await phone.sees('Score not saved');
-  await phone.regainSignal();
+  await phone.sees('Could not confirm');
+  await phone.context.route('**/scores/*', (route) => route.continue());
   await phone.type('Reps', '36');
   await phone.tap('Try again');
   await phone.sees(/^PR, 38 reps/, 'group');

@@ -1,10 +1,5 @@
-import {
-  deviceDay,
-  loadText,
-  scoreText,
-  shortDate,
-  shownLoadKg,
-} from '@fitness-benchmark-tracker/rules';
+import { loadText, scoreText, shortDate, shownLoadKg } from '@fitness-benchmark-tracker/rules';
+import { localClock, localDay } from './localTime';
 
 export const NO_VALUE = '–';
 
@@ -41,9 +36,10 @@ export const clockText = (hours, minutes) =>
   `${hours % 12 || 12}:${String(minutes).padStart(2, '0')} ${hours < 12 ? 'AM' : 'PM'}`;
 
 /** The time of day on this phone's clock. */
-export const timeText = (instant) =>
-  clockText(new Date(instant).getHours(), new Date(instant).getMinutes());
+export const timeText = (instant) => {
+  const { hours, minutes } = localClock(instant);
+  return clockText(hours, minutes);
+};
 
 /** "Jan 6, 7:05 PM" on this phone's clock. */
-export const momentText = (instant) =>
-  `${shortDate(deviceDay(new Date(instant).getTime()))}, ${timeText(instant)}`;
+export const momentText = (instant) => `${shortDate(localDay(instant))}, ${timeText(instant)}`;

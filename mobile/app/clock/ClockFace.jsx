@@ -1,18 +1,12 @@
-import { paceCount, scoreText, unitWord } from '@fitness-benchmark-tracker/rules';
+import { paceCount, unitWord } from '@fitness-benchmark-tracker/rules';
 import { useWindowDimensions, View } from 'react-native';
 import AppText from '../../components/AppText';
 import { corner, PAGE_WIDTH, space } from '../../constants/theme';
 import { themedStyles, useTheme } from '../../context/ThemeContext';
+import { paceText } from './paceText';
 import { useClockReading } from './useClockReading';
 
 const LAST_SECONDS = 10;
-
-const AIM_NAMES = {
-  goal: 'your goal',
-  newRecord: 'a new PR',
-  record: 'your PR',
-  target: 'the target',
-};
 
 // From across a room the colour is read before the words.
 const stageOf = ({ phase, secondsLeft }) => {
@@ -45,7 +39,7 @@ const Pace = ({ movement, aim, reading, size }) => {
       </AppText>
       <Digits size={size}>{`${count} ${unitWord(movement, count)}`}</Digits>
       <AppText tone="secondary" centered>
-        {`Pace for ${AIM_NAMES[aim.kind]}: ${scoreText(movement, aim.value)}`}
+        {paceText(movement, aim)}
       </AppText>
     </View>
   );

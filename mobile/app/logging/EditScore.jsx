@@ -1,28 +1,23 @@
 import { cycleName, movementById } from '@fitness-benchmark-tracker/rules';
-import { useQuery } from '@tanstack/react-query';
 import { useEffect, useState } from 'react';
+import Button from '../../components/Button';
 import DetailScreen from '../../components/DetailScreen';
 import Group from '../../components/Group';
 import LeaveGuard from '../../components/LeaveGuard';
 import ListRow from '../../components/ListRow';
 import Loading from '../../components/Loading';
-import { REVISIONS } from '../../data/scores';
+import WriteNotice from '../../components/WriteNotice';
 import { useMe } from '../../data/me';
+import { useChangeScore, useRevisions } from '../../data/scores';
 import { useLoadUnit } from '../../data/units';
-import { useApi } from '../../data/api';
+import { haptics } from '../../services/haptics';
 import { momentText, resultText } from '../../utils/format';
-import SaveFooter from './SaveFooter';
 import ScoreFields from './ScoreFields';
 import { useScoreFields } from './useScoreFields';
-import { useChangeScore } from './useChangeScore';
 
 const EarlierValues = ({ movement, scoreId }) => {
-  const api = useApi();
   const loadUnit = useLoadUnit();
-  const query = useQuery({
-    queryKey: [...REVISIONS, scoreId],
-    queryFn: () => api.get(`scores/${scoreId}/revisions`),
-  });
+  const query = useRevisions(scoreId);
   return (
     <Group label="Earlier values">
       {query.data?.revisions.map((was, index) => (
@@ -43,7 +38,13 @@ const EditScore = ({ navigation, route }) => {
   const movement = movementById(score.movementId);
   const fields = useScoreFields(movement, { valueText: String(score.value), loadKg: score.loadKg });
   const [isDone, setDone] = useState(false);
-  const change = useChangeScore(() => setDone(true));
+
+  const write = useChangeScore({
+    onSaved: () => {
+      haptics.commit();
+      setDone(true);
+    },
+  });
 
   // After a render, so that the leave guard has stood down.
   useEffect(() => {
@@ -53,12 +54,12 @@ const EditScore = ({ navigation, route }) => {
   const submit = () => {
     const figures = fields.read();
     if (!figures) return;
-    // Only what was touched is sent, so that another phone's edit to the rest stands. After a
-    // failure everything is, since that attempt may have landed.
+    // Only what was touched is sent, so that another phone's edit to the rest stands. That includes
+    // a field that was put back, since an earlier attempt may have landed.
     const changes = Object.entries(figures).filter(
-      ([name, value]) => change.error || value !== score[name],
+      ([name, figure]) => figure !== score[name] || name in (write.input ?? {}),
     );
-    if (changes.length > 0) change.run(score, Object.fromEntries(changes));
+    if (changes.length > 0) write.run({ id: score.id, ...Object.fromEntries(changes) });
     else setDone(true);
   };
 
@@ -71,10 +72,11 @@ const EditScore = ({ navigation, route }) => {
           ? 'This score is hidden, and stays hidden after an edit.'
           : 'The earlier value is kept, and the score is marked as edited.'
       }
-      busy={change.busy}
-      footer={<SaveFooter label="Save changes" error={change.error} onPress={submit} />}
+      busy={write.busy}
+      footer={<Button label="Save changes" onPress={submit} />}
     >
       <ScoreFields movement={movement} fields={fields} startAt={score.value} onSubmit={submit} />
+      <WriteNotice write={{ ...write, retry: submit }} title="Score not changed" />
       {score.editedAt && <EarlierValues movement={movement} scoreId={score.id} />}
       <LeaveGuard when={fields.isChanged && !isDone} />
     </DetailScreen>

@@ -1,46 +1,63 @@
-import { scoreText, MOVEMENTS, scoreInCycle } from '@fitness-benchmark-tracker/rules';
-import { corner, space, TOUCH_SIZE } from '../../constants/theme';
-import { themedStyles } from '../../context/ThemeContext';
+import { MOVEMENTS, scoreInCycle, scoreText } from '@fitness-benchmark-tracker/rules';
+import { StyleSheet, View } from 'react-native';
 import AppText from '../../components/AppText';
 import Icon from '../../components/Icon';
 import Row from '../../components/Row';
 import Touchable from '../../components/Touchable';
+import { corner, space } from '../../constants/theme';
+import { useTheme } from '../../context/ThemeContext';
+import { draftText } from './stations';
 
-const MovementChip = ({ movement, score, onPress }) => {
-  const styles = useStyles();
+const standingOf = (movement, score, draft) => {
+  if (draft) {
+    const figure = draftText(draft);
+    const words = { note: `${figure} · Not saved`, spoken: `${figure}, not saved` };
+    return { icon: 'alert-circle-outline', tone: 'warning', ...words };
+  }
+  if (!score) return { icon: 'circle-outline', tone: 'secondary', note: 'To do', spoken: 'to do' };
+  const figure = scoreText(movement, score.value);
+  return { icon: 'check-circle', tone: 'success', note: figure, spoken: `${figure}, done` };
+};
+
+const MovementChip = ({ movement, standing: { icon, tone, note, spoken }, onPress }) => {
+  const { tints } = useTheme();
   return (
     <Touchable
-      aria-label={`${movement.name}: ${score ? `${scoreText(movement, score.value)}, done` : 'to do'}`}
-      style={[styles.chip, score && styles.done]}
+      aria-label={`${movement.name}: ${spoken}`}
+      style={[styles.chip, { backgroundColor: tints[tone] }]}
       onPress={onPress}
     >
-      <Icon
-        name={score ? 'check-circle' : 'circle-outline'}
-        size={18}
-        tone={score ? 'success' : 'secondary'}
-      />
-      <AppText kind="strong" style={styles.name}>
-        {movement.name}
-      </AppText>
+      <Icon name={icon} size={18} tone={tone} />
+      <View style={styles.words}>
+        <AppText kind="strong">{movement.name}</AppText>
+        <AppText kind="small" tone={tone === 'warning' ? tone : 'secondary'}>
+          {note}
+        </AppText>
+      </View>
     </Touchable>
   );
 };
 
-/** Which of the four movements have a score in the cycle. */
-const MovementChips = ({ scores, cycleId, onPick }) => (
-  <Row wraps>
+/** Where each of the four movements stands in the cycle: saved, typed and not saved, or to do. */
+const MovementChips = ({ scores, drafts, cycleId, onPick }) => (
+  <Row wraps style={styles.chips}>
     {MOVEMENTS.map((movement) => (
       <MovementChip
         key={movement.id}
         movement={movement}
-        score={scoreInCycle(scores, movement.id, cycleId)}
+        standing={standingOf(
+          movement,
+          scoreInCycle(scores, movement.id, cycleId),
+          drafts.find(({ movementId }) => movementId === movement.id),
+        )}
         onPress={() => onPick(movement)}
       />
     ))}
   </Row>
 );
 
-const useStyles = themedStyles((theme) => ({
+const styles = StyleSheet.create({
+  chips: { alignItems: 'stretch' },
   chip: {
     flexDirection: 'row',
     alignItems: 'center',
@@ -48,13 +65,12 @@ const useStyles = themedStyles((theme) => ({
     gap: 6,
     minWidth: '48%',
     maxWidth: '100%',
-    minHeight: TOUCH_SIZE,
+    minHeight: 52,
+    paddingVertical: space.s,
     paddingHorizontal: space.s + 2,
     borderRadius: corner.m,
-    backgroundColor: theme.well,
   },
-  done: { backgroundColor: theme.tints.success },
-  name: { flexShrink: 1 },
-}));
+  words: { flexShrink: 1, gap: 1 },
+});
 
 export default MovementChips;

@@ -1,94 +1,114 @@
-import {
-  scoreText,
-  cycleName,
-  isWeekOpen,
-  personalRecord,
-  scoreBefore,
-  scoreInCycle,
-  shiftCycle,
-  shownLoadKg,
-  suggestedLoadKg,
-} from '@fitness-benchmark-tracker/rules';
+import { cycleName, scoreInCycle, scoreText } from '@fitness-benchmark-tracker/rules';
+import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
+import Button from '../../components/Button';
 import DetailScreen from '../../components/DetailScreen';
 import LeaveGuard from '../../components/LeaveGuard';
-import StatTiles from '../../components/StatTiles';
+import Pill from '../../components/Pill';
+import { useDraftState, useDraftStore } from '../../data/drafts';
 import { useMe } from '../../data/me';
+import { draftKey } from '../../data/scoreDrafts';
+import { conflictOf, useLogScore } from '../../data/scores';
 import { useLoadUnit } from '../../data/units';
-import { joinFacts, loadOf, NO_VALUE, resultText } from '../../utils/format';
-import { ownTarget } from '../../utils/program';
+import { hasFields } from '../../data/write';
+import { joinFacts, resultText } from '../../utils/format';
+import Clock from '../clock/Clock';
+import MarkTiles from './MarkTiles';
+import { lateEntryFor } from './lateEntry';
 import ReplaceDialog from './ReplaceDialog';
 import SaveFooter from './SaveFooter';
 import ScoreFields from './ScoreFields';
-import { useScoreFields } from './useScoreFields';
-import { useSaveScore } from './useSaveScore';
+import { useMarks } from './useMarks';
+import { useDraftedFields } from './useScoreFields';
 
-const ScoreForm = ({ movement, cycleId, onSaved }) => {
+const GoalPill = ({ movement, goal, typed }) => {
+  const label = `Goal ${scoreText(movement, goal)}`;
+  return typed >= goal ? (
+    <Pill icon="check" tone="success" label={`${label} · met`} />
+  ) : (
+    <Pill icon="flag-checkered" label={label} />
+  );
+};
+
+/** One movement's form. `onward` is the way on that it offers when a save is slow or fails. */
+const ScoreForm = ({ movement, cycleId, onward, onSaved }) => {
+  const navigation = useNavigation();
   const me = useMe();
   const loadUnit = useLoadUnit();
-  const target = ownTarget(me, movement.id);
-  const previous = scoreBefore(me.scores, movement.id, cycleId);
+  const drafts = useDraftStore();
+  const isKept = useDraftState((state) => state.isKept);
+  const marks = useMarks(movement, cycleId);
+  const slot = { cycleId, movementId: movement.id };
+  const fields = useDraftedFields(movement, draftKey(slot), marks.suggestedKg);
+  const write = useLogScore({ onSaved });
+  const [isTiming, setTiming] = useState(false);
   const existing = scoreInCycle(me.scores, movement.id, cycleId);
-  const isLate = cycleId !== me.cycle.id || !isWeekOpen(me.cycle, me.today);
+  const conflict = conflictOf(write);
 
-  // Held still, so that a refresh never changes the load under the member's thumb.
-  const [initial] = useState(() => ({
-    loadKg: suggestedLoadKg(me.scores, movement.id, {
-      recommendedLoadKg: shownLoadKg(movement, target, loadUnit),
-    }),
-  }));
-  const fields = useScoreFields(movement, initial);
-  const saving = useSaveScore({ movementId: movement.id, cycleId, onSaved });
+  // The form comes back new, and so with its value focused.
+  if (isTiming) {
+    const stop = () => setTiming(false);
+    return <Clock movement={movement} aim={marks.aim} onEnd={stop} onCancel={stop} />;
+  }
+
   const submit = () => {
     const figures = fields.read();
-    if (figures) saving.save(figures);
+    if (!figures) return;
+    // Trying a replace again does not ask twice.
+    const isRetry = write.canRetry || write.busy;
+    if (isRetry && hasFields(write.input, figures)) write.retry();
+    else write.run({ ...slot, ...figures });
   };
-
-  const tile = (label, score) => ({
-    label,
-    value: score ? scoreText(movement, score.value) : NO_VALUE,
-    detail: score && loadOf(score, loadUnit),
-  });
-  const isLastQuarter = !previous || previous.cycleId === shiftCycle(cycleId, -1).id;
-  const tiles = [
-    tile(isLastQuarter ? 'Last quarter' : cycleName(previous.cycleId), previous),
-    tile('PR', personalRecord(me.scores, movement.id)),
-    target
-      ? tile('Target', {
-          value: target.targetValue,
-          loadKg: shownLoadKg(movement, target, loadUnit),
-        })
-      : { ...tile('Target'), detail: 'No division' },
-  ];
+  const keepOld = () => {
+    drafts.remove(draftKey(slot));
+    write.reset();
+  };
 
   return (
     <DetailScreen
-      eyebrow={joinFacts(isLate ? 'Late entry' : 'Log score', cycleName(cycleId))}
+      eyebrow={joinFacts(
+        lateEntryFor(me, cycleId) ? 'Late entry' : 'Log score',
+        cycleName(cycleId),
+      )}
       title={movement.name}
       summary={
         existing &&
         `You logged ${resultText(movement, existing, loadUnit)}. Saving asks before it replaces that.`
       }
-      busy={saving.busy}
-      footer={<SaveFooter label="Save score" error={saving.error} onPress={submit} />}
+      footer={
+        <SaveFooter write={write} onward={onward} onSave={submit} onClock={() => setTiming(true)} />
+      }
     >
-      <StatTiles tiles={tiles} />
+      <MarkTiles movement={movement} cycleId={cycleId} marks={marks} />
       <ScoreFields
         movement={movement}
         fields={fields}
-        startAt={previous?.value ?? target?.targetValue}
+        startAt={marks.previous?.value ?? marks.target?.value}
+        aside={
+          marks.goal > 0 && (
+            <GoalPill movement={movement} goal={marks.goal} typed={fields.value.value} />
+          )
+        }
         onSubmit={submit}
       />
-      {saving.conflict && (
+      <Button
+        kind="link"
+        compact
+        icon="book-open-variant"
+        label="Standards and scaling"
+        onPress={() => navigation.navigate('Guide', { movementId: movement.id })}
+      />
+      {conflict && (
         <ReplaceDialog
           movement={movement}
-          conflict={saving.conflict}
+          conflict={conflict}
           scores={me.scores}
-          onReplace={saving.replace}
-          onCancel={saving.keepExisting}
+          onReplace={() => write.run({ ...conflict.request, replace: true })}
+          onCancel={keepOld}
+          onDismiss={write.reset}
         />
       )}
-      <LeaveGuard when={fields.value.isChanged} />
+      <LeaveGuard when={fields.isChanged && !isKept} />
     </DetailScreen>
   );
 };

@@ -1,74 +1,37 @@
-import { cycleName, MOVEMENTS, percentOf, scoreBefore } from '@fitness-benchmark-tracker/rules';
-import AppText from '../../components/AppText';
+import { cycleName, MOVEMENTS } from '@fitness-benchmark-tracker/rules';
 import Button from '../../components/Button';
 import Card from '../../components/Card';
 import DetailScreen from '../../components/DetailScreen';
-import MovementChips from './MovementChips';
-import MovementRing from '../records/MovementRing';
-import RiseIn from '../../components/RiseIn';
 import Row from '../../components/Row';
-import TrendPill from '../records/TrendPill';
-import { StyleSheet } from 'react-native';
 import { useMe } from '../../data/me';
-import { useLoadUnit } from '../../data/units';
 import { joinFacts } from '../../utils/format';
-import { ownTarget } from '../../utils/program';
-import OutcomeNotice from '../records/OutcomeNotice';
+import { unloggedMovements } from '../../utils/program';
+import ScoreOutcome from '../records/ScoreOutcome';
+import MovementChips from './MovementChips';
 
-/** Shows the score against its target, and offers the first of the movements `left`. */
-const ScoreSaved = ({ movement, answer, left, onNext, onDone }) => {
-  const me = useMe();
-  const loadUnit = useLoadUnit();
-  const { score } = answer;
-  const target = ownTarget(me, movement.id);
-  const previous = scoreBefore(me.scores, movement.id, score.cycleId);
-
-  const footer = (
-    <>
-      <Button label={`Next: ${left[0].name}`} onPress={() => onNext(left[0])} />
-      <Button kind="quiet" label="Done" onPress={onDone} />
-    </>
-  );
+/** What a save came to, and the way `onward` to the next movement if one is left to test. */
+const ScoreSaved = ({ answer, drafts, onward, onPick, onDone }) => {
+  const { scores } = useMe();
+  const { cycleId } = answer.score;
+  const logged = MOVEMENTS.length - unloggedMovements(scores, cycleId).length;
 
   return (
     <DetailScreen
-      eyebrow={joinFacts(
-        cycleName(score.cycleId),
-        `${MOVEMENTS.length - left.length} of ${MOVEMENTS.length} logged`,
-      )}
+      eyebrow={joinFacts(cycleName(cycleId), `${logged} of ${MOVEMENTS.length} logged`)}
       title="Score saved"
-      footer={footer}
+      footer={
+        <Row wraps>
+          <Button kind={onward ? 'quiet' : 'primary'} grows label="Done" onPress={onDone} />
+          {onward && <Button grows {...onward} />}
+        </Row>
+      }
     >
-      <RiseIn>
-        <OutcomeNotice answer={answer} />
-        <Card>
-          <MovementRing
-            size={168}
-            movement={movement}
-            score={score}
-            percent={target && percentOf(score.value, target.targetValue)}
-            target={target}
-            cycleId={score.cycleId}
-            loadUnit={loadUnit}
-          />
-          {previous && (
-            <Row wraps style={styles.trend}>
-              <TrendPill movement={movement} change={score.value - previous.value} />
-              <AppText
-                kind="note"
-                tone="secondary"
-              >{`against ${cycleName(previous.cycleId)}`}</AppText>
-            </Row>
-          )}
-        </Card>
-        <Card label="So far">
-          <MovementChips scores={me.scores} cycleId={score.cycleId} onPick={onNext} />
-        </Card>
-      </RiseIn>
+      <ScoreOutcome answer={answer} />
+      <Card label="So far">
+        <MovementChips scores={scores} drafts={drafts} cycleId={cycleId} onPick={onPick} />
+      </Card>
     </DetailScreen>
   );
 };
-
-const styles = StyleSheet.create({ trend: { justifyContent: 'center' } });
 
 export default ScoreSaved;

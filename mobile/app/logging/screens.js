@@ -1,4 +1,5 @@
+import Practice from '../clock/Practice';
 import EditScore from './EditScore';
 import LogScore from './LogScore';
 
-export default { verified: { LogScore, EditScore } };
+export default { verified: { LogScore, EditScore, Practice } };
