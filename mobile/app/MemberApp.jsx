@@ -10,6 +10,7 @@ import { OutboxProvider } from '../data/OutboxProvider';
 import { PreferencesProvider } from '../context/PreferencesContext';
 import { useSignOut } from '../data/account';
 import { TodayProvider } from '../context/TodayContext';
+import { ScoreRecovery } from '../data/ScoreRecovery';
 import { UnitSync } from '../data/UnitSync';
 import MemberStack from './navigation/MemberStack';
 import ScheduledReminders from './reminders/ScheduledReminders';
@@ -37,6 +38,7 @@ const MemberApp = () => (
                 <MemberStack />
               </UnitSync>
               <ScheduledReminders />
+              <ScoreRecovery />
             </HealthProvider>
           </OutboxProvider>
         </MeProvider>
