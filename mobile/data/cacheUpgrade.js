@@ -3,7 +3,10 @@
 
 const meInVersion2 = (me) => ({
   ...me,
-  user: { name: null, ...me.user },
+  clockOffsetMs: 0,
+  cycleSessionCount: me.cycleSessions.length,
+  habitDays: me.habitDays.map((day) => ({ filledMl: 0, ...day })),
+  user: { name: null, wasRemoved: false, ...me.user },
   settings: { loadUnit: null, ...me.settings },
   scores: me.scores.map((score) => ({ enteredBy: 'member', isUnseen: false, ...score })),
 });

@@ -1,4 +1,4 @@
-import { isVerified, MINUTE_MS } from '@fitness-benchmark-tracker/rules';
+import { clockOffset, isVerified, MINUTE_MS } from '@fitness-benchmark-tracker/rules';
 import { useQuery, useQueryClient } from '@tanstack/react-query';
 import { createContext, use, useCallback, useEffect } from 'react';
 import { onWakeUp } from '../services/wakeUps';
@@ -14,12 +14,18 @@ const REFRESH_MS = 5 * MINUTE_MS;
 
 const MeContext = createContext(null);
 
+const fetchMe = async (api) => {
+  const askedMs = Date.now();
+  const { now, ...me } = await api.get('me');
+  return { ...me, fetchedOn: phoneDate(), clockOffsetMs: clockOffset(askedMs, now, Date.now()) };
+};
+
 /** A view of the one `GET /me` answer. It re-renders only when what `select` picks changes. */
 export const useMeQuery = (options) => {
   const api = useReader();
   return useQuery({
     queryKey: ME,
-    queryFn: async () => ({ ...(await api.get('me')), fetchedOn: phoneDate() }),
+    queryFn: () => fetchMe(api),
     meta: STORED,
     refetchOnMount: false,
     ...options,
@@ -38,8 +44,14 @@ export const useRefresh = () => {
   return useCallback(() => cache.invalidateQueries(), [cache]);
 };
 
-// These two change at every tap, and have hooks of their own.
-const withoutDailyRecords = ({ habitDays, cycleSessions, ...me }) => me;
+// These change at every tap or refresh, and have hooks of their own.
+const withoutDailyRecords = ({
+  habitDays,
+  cycleSessions,
+  cycleSessionCount,
+  clockOffsetMs,
+  ...me
+}) => me;
 
 // Someone who waits for a coach, the operator or the server should not have to ask again.
 const refetchInterval = ({ state: { data, error } }) =>
