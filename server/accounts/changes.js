@@ -1,4 +1,4 @@
-import { checkEmail, checkNewPassword, cleanEmail } from '#rules';
+import { checkEmail, checkNewPassword, cleanEmail, sortKeyOf } from '#rules';
 import { atomically } from '../database/conflicts.js';
 import { enforce, refuse } from '../http/refuse.js';
 import { findOpenCode, judgeCode, orEarlierAnswer, sendCode, spendCode } from './codes.js';
@@ -28,7 +28,7 @@ export const startChange = async (app, request) => {
   const user = (await userById(app.db, request.member.id)) ?? refuse('signed_out');
   const email = cleanEmail(newEmail ?? user.email);
   await refuseIfAnothers(app.db, email, user.id);
-  await checkPassword(app, request, user);
+  await checkPassword(app, request, user, 'change');
   const account = { ...user, email };
   return {
     challengeId: await sendCode(app, request, { purpose: 'change', account, newPassword }),
@@ -43,18 +43,14 @@ export const finishedChange = async ({ db }, member, codeId) => {
   return { email: (await userById(db, member.id))?.email ?? refuse('signed_out') };
 };
 
-const applyChange = async (trx, member, { email, passwordHash, hash }) => {
+const applyChange = async (trx, user, tokenHash, { email, passwordHash, hash }) => {
   if (passwordHash) {
-    await updateUser(trx, member.id, { passwordHash });
-    await signOutEverywhere(trx, member.id, { keptTokenHash: member.tokenHash });
+    await updateUser(trx, user.id, { passwordHash });
+    await signOutEverywhere(trx, user.id, { keptTokenHash: tokenHash });
   } else {
-    await updateUser(trx, member.id, { email });
+    await updateUser(trx, user.id, { email, sortKey: sortKeyOf({ ...user, email }) });
   }
-  await trx
-    .updateTable('tokens')
-    .set({ lastChange: hash })
-    .where('hash', '=', member.tokenHash)
-    .execute();
+  await trx.updateTable('tokens').set({ lastChange: hash }).where('hash', '=', tokenHash).execute();
 };
 
 const spendCodeOnChange = async (app, request) => {
@@ -65,7 +61,7 @@ const spendCodeOnChange = async (app, request) => {
   return atomically(app.db, async (trx) => {
     const user = await holdCaller(trx, member);
     await spendCode(trx, open);
-    await applyChange(trx, member, open);
+    await applyChange(trx, user, member.tokenHash, open);
     return { email: open.passwordHash ? user.email : open.email };
   }).catch(async (error) => {
     // The email was free when the code was sent, and its unique rule has the last word.

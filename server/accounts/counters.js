@@ -44,8 +44,8 @@ export const waitText = (lockedUntil, now) => {
 export const refuseUntil = (lockedUntil, now, cause) =>
   refuse('too_many_attempts', { reason: `${cause} ${waitText(lockedUntil, now)}`, lockedUntil });
 
-/** When the last of these counters that is full runs out, if any is full. */
-export const fullUntil = async (db, counters, now) => {
+/** Only reads, so it can run before anything costly. The counting has the last word. */
+export const refuseIfFull = async (db, counters, now, cause) => {
   const full = await db
     .selectFrom('counters')
     .select('expiresAt')
@@ -55,7 +55,7 @@ export const fullUntil = async (db, counters, now) => {
     )
     .orderBy('expiresAt', 'desc')
     .executeTakeFirst();
-  return full?.expiresAt;
+  if (full) refuseUntil(full.expiresAt, now, cause);
 };
 
 // One statement a key. PostgreSQL locks a statement's rows in whatever order it finds them, so

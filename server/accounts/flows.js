@@ -5,7 +5,8 @@ import { enforce, refuse } from '../http/refuse.js';
 import { findOpenCode, judgeCode, orEarlierAnswer, sendCode, spendCode } from './codes.js';
 import { judgeGuess, locksOf, refuseIfLocked } from './lock.js';
 import { phoneEnding, phoneInFull, readPhone, readStoredPhone } from './phone.js';
-import { hashPassword, isPassword } from './secrets.js';
+import { fingerprint, hashPassword, isPassword } from './secrets.js';
+import { refuseIfNoTextLeft, textCountersOf } from './textLimits.js';
 import { claimedToken, issueToken, makeRoomForToken, signOutEverywhere } from './tokens.js';
 import {
   createUser,
@@ -27,9 +28,12 @@ const accountByPhone = async ({ db, codeSender }, phone) =>
   (await userByPhone(db, readStoredPhone(phone, codeSender.callingCodes))) ??
   refuse('unknown_email', { reason: 'No account uses that number. Check it, or sign up.' });
 
-export const checkPassword = async ({ db, clock }, request, user) => {
-  const locks = locksOf({ userId: user.id }, networkOf(request));
+/** The hash is costly, so it does not run for a guesser who is locked or could get no text anyway. */
+export const checkPassword = async ({ db, clock }, request, user, purpose) => {
+  const network = networkOf(request);
+  const locks = locksOf({ userId: user.id }, network);
   await refuseIfLocked(db, locks, clock());
+  await refuseIfNoTextLeft(db, textCountersOf({ ...user, purpose }, fingerprint(network)), clock());
   const isRight = await isPassword(user.passwordHash, request.body.password);
   await judgeGuess(db, locks, clock(), { isRight, wrongCode: 'wrong_password' });
 };
@@ -67,7 +71,7 @@ export const signIn = async (app, request) => {
   const account = await (phone === undefined
     ? accountByEmail(app, email)
     : accountByPhone(app, phone));
-  await checkPassword(app, request, account);
+  await checkPassword(app, request, account, 'signin');
   return {
     challengeId: await sendCode(app, request, { purpose: 'signin', account }),
     sentTo: sentToOwner(account),

@@ -4,7 +4,7 @@ import {
   addToCounter,
   clearCounter,
   counter,
-  fullUntil,
+  refuseIfFull,
   refuseUntil,
   waitText,
 } from './counters.js';
@@ -25,11 +25,7 @@ export const locksOf = ({ userId, phone }, network) => [
   counter(FROM_EVERYWHERE, userId ?? phone, 'guesses'),
 ];
 
-/** A read, to run before anything costly. `judgeGuess` has the last word. */
-export const refuseIfLocked = async (db, locks, now) => {
-  const lockedUntil = await fullUntil(db, locks, now);
-  if (lockedUntil) refuseUntil(lockedUntil, now, TOO_MANY);
-};
+export const refuseIfLocked = (db, locks, now) => refuseIfFull(db, locks, now, TOO_MANY);
 
 /**
  * Gives the verdict on a guess. Right and wrong guesses pass through the same statements, so of

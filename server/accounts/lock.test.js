@@ -99,6 +99,12 @@ test('a request that a limit refuses runs no password hash', async (t) => {
   await guessFiveTimes(gym);
   assert.deepEqual(tally(await guessFiveTimes(gym)), { too_many_attempts: 5 });
   assert.equal(verify.callCount(), 5);
+
+  const { email } = await gym.addMember();
+  const signIn = () => gym.stranger.post('/auth/signin', { email, password: PASSWORD });
+  await atOnce(10, signIn);
+  refused(await signIn(), 429, 'too_many_attempts', /Too many codes/);
+  assert.equal(verify.callCount(), 15);
 });
 
 test('a finished sign-in forgets earlier mistakes', async (t) => {

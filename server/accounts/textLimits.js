@@ -1,5 +1,7 @@
 import { HOUR_MS } from '#rules';
-import { addToCounter, counter, refuseUntil, takeOneBack } from './counters.js';
+import { addToCounter, counter, refuseIfFull, refuseUntil, takeOneBack } from './counters.js';
+
+const TOO_MANY = 'Too many codes have been sent.';
 
 const anHour = (limit) => ({ limit, windowMs: HOUR_MS });
 
@@ -14,13 +16,15 @@ export const textCountersOf = ({ purpose, phone }, networkKey) => [
   counter(anHour(200), null, 'texts', networkKey),
 ];
 
+export const refuseIfNoTextLeft = (db, counters, now) => refuseIfFull(db, counters, now, TOO_MANY);
+
 /** Counts a text on each counter, or on none of them if one is full. */
 export const countOneText = async (db, counters, now) => {
   for (const [index, each] of counters.entries()) {
     const { count, expiresAt } = await addToCounter(db, each, 1, now);
     if (count > each.limit) {
       await takeOneBack(db, counters.slice(0, index + 1));
-      refuseUntil(expiresAt, now, 'Too many codes have been sent.');
+      refuseUntil(expiresAt, now, TOO_MANY);
     }
   }
 };

@@ -3,6 +3,7 @@ import { readPhone, readStoredPhone } from '../accounts/phone.js';
 import { signOutEverywhere } from '../accounts/tokens.js';
 import { holdUser, updateUser, userByEmail, userByPhone } from '../accounts/users.js';
 import { atomically } from '../database/conflicts.js';
+import { pinPastQuarters } from '../quarters/queries.js';
 import { findFacility } from './facilities.js';
 
 const accountOf = async (db, email) => {
@@ -18,6 +19,7 @@ export const addStaff = async (db, email, facilityName) => {
     const user = await holdUser(trx, id);
     if (!user || user.reviewEndsAt) throw new Error(`${email} is not a member's own account.`);
     const isMoving = user.facilityId !== facility.id;
+    if (isMoving) await pinPastQuarters(trx, id, Date.now());
     await updateUser(trx, id, {
       role: 'staff',
       facilityId: facility.id,

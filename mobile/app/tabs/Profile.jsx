@@ -1,10 +1,11 @@
-import { divisionName, fullDate, isVerified } from '@fitness-benchmark-tracker/rules';
+import { isVerified } from '@fitness-benchmark-tracker/rules';
 import Card from '../../components/Card';
 import Group from '../../components/Group';
 import ListRow from '../../components/ListRow';
 import { useMe } from '../../data/me';
 import { joinFacts } from '../../utils/format';
 import AccountActions from '../account/AccountActions';
+import DivisionRow from '../division/DivisionRow';
 import ExportMine from '../exports/ExportMine';
 import HealthSetting from '../health/HealthSetting';
 import UnitSwitch from '../logging/UnitSwitch';
@@ -46,7 +47,7 @@ const STAFF_TOOLS = [
 ];
 
 const Profile = ({ navigation }) => {
-  const { user, facility, division, cycle } = useMe();
+  const { user, facility } = useMe();
   const isStaff = user.role === 'staff';
 
   return (
@@ -61,18 +62,7 @@ const Profile = ({ navigation }) => {
           )}
           onPress={isStaff ? undefined : () => navigation.navigate('Facility')}
         />
-        {isVerified(user) && (
-          <ListRow
-            icon={division ? 'lock' : 'shield-star'}
-            title={division ? divisionName(division) : 'Pick a division'}
-            subtitle={
-              division
-                ? `Locked until ${fullDate(cycle.endDate)}`
-                : 'It sets your targets for this cycle'
-            }
-            onPress={() => navigation.navigate('Division')}
-          />
-        )}
+        <DivisionRow />
       </Group>
       {isStaff && (
         <Group label="Staff">
