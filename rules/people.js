@@ -6,6 +6,10 @@ export const NAME_LENGTH = 80;
 /** For this long after asking to move, a member can go back without a new approval. */
 export const RETURN_DAYS = 30;
 export const MOST_DECISIONS = 500;
+export const CLASS_SIZE = 60;
+
+export const WHAT_STAFF_SEE =
+  'Coaches at your gym see your name, email, phone and membership number. Once you are verified they also see your division, goals and scores. A hidden score shows only as logged. Habits, water and health stay private, and a gym that you leave sees nothing.';
 
 const SORT_KEY_LENGTH = 100;
 

@@ -1,7 +1,6 @@
-import { cycleName } from '#rules';
-import { refuse } from '../http/refuse.js';
 import { answers, listOf, number, object, string, uuid } from '../http/schemas.js';
-import { currentCycle, namedCycle } from '../program/calendar.js';
+import { namedCycle } from '../program/calendar.js';
+import { begunCycleId } from '../scores/byCoach.js';
 import {
   grantLateEntry,
   grantToAllWhoMissed,
@@ -10,12 +9,6 @@ import {
 } from './lateEntries.js';
 import { asStaff, asStaffOf } from './rights.js';
 import { lateEntry } from './schemas.js';
-
-const refuseIfToCome = (coach, cycleId, now) => {
-  if (namedCycle(cycleId).id > currentCycle(coach, now).id) {
-    refuse('out_of_range', { reason: `${cycleName(cycleId)} has not started yet.` });
-  }
-};
 
 export const lateEntryRoutes = async (app) => {
   const { db, clock } = app;
@@ -44,8 +37,8 @@ export const lateEntryRoutes = async (app) => {
     },
     ({ member: coach, body: { userId, cycleId } }) =>
       asStaffOf(db, coach, userId, async (trx, member) => {
-        refuseIfToCome(coach, cycleId, clock());
-        return { lateEntry: await grantLateEntry(trx, { userId: member.id, cycleId }, clock()) };
+        const grant = { userId: member.id, cycleId: begunCycleId(coach, cycleId, clock()) };
+        return { lateEntry: await grantLateEntry(trx, grant, clock()) };
       }),
   );
 
@@ -61,8 +54,8 @@ export const lateEntryRoutes = async (app) => {
     },
     ({ member: coach, body: { cycleId } }) =>
       asStaff(db, coach, async (trx) => {
-        refuseIfToCome(coach, cycleId, clock());
-        return { granted: await grantToAllWhoMissed(trx, coach.facilityId, cycleId, clock()) };
+        const begunId = begunCycleId(coach, cycleId, clock());
+        return { granted: await grantToAllWhoMissed(trx, coach.facilityId, begunId, clock()) };
       }),
   );
 

@@ -1,18 +1,16 @@
-import { PostgresAdapter } from 'kysely';
 import { isStaff, isVerified } from '#rules';
 import { atomically } from '../database/conflicts.js';
+import { isPostgres } from '../database/dialect.js';
 import { found, refuse } from '../http/refuse.js';
 
 // A right is read inside the transaction that uses it, and cannot change until that commits.
 // SQLite's transactions already run one at a time, and it has no row locks.
-const onPostgres = (trx, query, lock) =>
-  trx.getExecutor().adapter instanceof PostgresAdapter ? lock(query) : query;
 
 /** The select, with its rows kept as they are until the transaction ends. */
-export const held = (trx, query) => onPostgres(trx, query, (rows) => rows.forShare());
+export const held = (trx, query) => (isPostgres(trx) ? query.forShare() : query);
 
 /** As `held`, for rows that this transaction will itself change. */
-export const heldToChange = (trx, query) => onPostgres(trx, query, (rows) => rows.forNoKeyUpdate());
+export const heldToChange = (trx, query) => (isPostgres(trx) ? query.forNoKeyUpdate() : query);
 
 export const selectUser = (db, id) => db.selectFrom('users').selectAll().where('id', '=', id);
 

@@ -69,10 +69,11 @@ const scoresOf = (db, ids, cycleId) =>
 export const rosterPage = async (
   db,
   facilityId,
-  { cycleId, progress, lateEntry, ...paging },
+  { cycleId, progress, lateEntry, onlyIds, ...paging },
   now,
 ) => {
   const chosen = rosterOf(db, facilityId)
+    .$if(Boolean(onlyIds), (roster) => roster.where('users.id', 'in', onlyIds))
     .$if(Boolean(progress), (roster) => withProgress(roster, cycleId, progress))
     .$if(Boolean(lateEntry), (roster) => withLateEntry(roster, cycleId, lateEntry === 'open', now));
   const { members, next } = await pageOf(chosen, paging);

@@ -1,4 +1,4 @@
-import { MOVEMENTS, PROGRESS } from '#rules';
+import { CLASS_SIZE, MOVEMENTS, PROGRESS } from '#rules';
 import { goalsInCycle } from '../goals/queries.js';
 import { goal } from '../goals/schemas.js';
 import { found } from '../http/refuse.js';
@@ -6,6 +6,7 @@ import {
   answers,
   division,
   listOf,
+  matching,
   number,
   object,
   oneOf,
@@ -23,6 +24,11 @@ import { rosterPage, rosterTotals } from './roster.js';
 import { idParams, lateEntry, pagingFields } from './schemas.js';
 
 const PAGE = { usual: 50, most: 500 };
+
+const idList = matching(
+  `^[0-9a-fA-F-]{36}(,[0-9a-fA-F-]{36}){0,${CLASS_SIZE - 1}}$`,
+  `up to ${CLASS_SIZE} ids with commas between`,
+);
 
 const rosterMember = object({
   id: string,
@@ -59,24 +65,27 @@ export const rosterRoutes = async (app) => {
             cycleId: uuid,
             progress: oneOf(['', ...Object.keys(PROGRESS)]),
             lateEntry: oneOf(['', 'open', 'none']),
+            ids: idList,
             ...pagingFields,
           },
         ),
         response: answers({
           members: listOf(rosterMember),
           next: orNull(string),
+          cycleId: string,
           totals: listOf(total),
         }),
       },
     },
     async ({ member: coach, query }) => {
       const cycleId = cycleIdOf(coach, query);
-      const limit = Math.min(query.limit ?? PAGE.usual, PAGE.most);
+      const onlyIds = query.ids?.toLowerCase().split(',');
+      const limit = Math.min(query.limit ?? onlyIds?.length ?? PAGE.usual, PAGE.most);
       const [page, totals] = await Promise.all([
-        rosterPage(db, coach.facilityId, { ...query, cycleId, limit }, clock()),
+        rosterPage(db, coach.facilityId, { ...query, cycleId, onlyIds, limit }, clock()),
         rosterTotals(db, coach.facilityId, cycleId),
       ]);
-      return { ...page, totals };
+      return { ...page, cycleId, totals };
     },
   );
 

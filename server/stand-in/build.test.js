@@ -1,6 +1,7 @@
 import assert from 'node:assert/strict';
 import { randomUUID } from 'node:crypto';
 import { test } from 'node:test';
+import { setImmediate as nextTurn } from 'node:timers/promises';
 import { cycleOfDay, DAY_MS, isWeekOpen, personalRecord, REASONS } from '#rules';
 import { openDatabase } from '../database/open.js';
 import { callerOf } from '../testing/caller.js';
@@ -80,6 +81,7 @@ test('the demo week is open on whichever day of a year it starts', async (t) => 
     const { cycle, today } = await member.me();
     assert.ok(isWeekOpen(cycle, today), today);
     assert.equal(cycleOfDay(cycle.benchmarkWeekEnd).id, cycle.id);
+    await nextTurn();
   }
 });
 

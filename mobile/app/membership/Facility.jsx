@@ -1,33 +1,33 @@
+import { isVerified } from '@fitness-benchmark-tracker/rules';
 import { useEffect, useRef, useState } from 'react';
 import Button from '../../components/Button';
 import DetailScreen from '../../components/DetailScreen';
 import EmptyState from '../../components/EmptyState';
 import { useMe } from '../../data/me';
+import CancelRequest from './CancelRequest';
 import RequestForm from './RequestForm';
 
 const Facility = ({ navigation }) => {
   const { user, facility } = useMe();
-  const status = user.membershipStatus;
   const [isEditing, setEditing] = useState(false);
-  const lastStatus = useRef(status);
+  const isIn = isVerified(user);
+  const wasIn = useRef(isIn);
 
   // On approval, back to the tabs, which then ask for a division.
   useEffect(() => {
-    if (lastStatus.current === 'pending' && status === 'verified') navigation.goBack();
-    lastStatus.current = status;
-  }, [status, navigation]);
+    if (isIn && !wasIn.current) navigation.goBack();
+    wasIn.current = isIn;
+  }, [isIn, navigation]);
 
-  // A verified member who sends their request unchanged has nothing to wait for.
-  const afterSending = (newStatus) =>
-    newStatus === 'verified' && status === 'verified' ? navigation.goBack() : setEditing(false);
-
-  if (isEditing || status !== 'pending') return <RequestForm onSent={afterSending} />;
+  if (isEditing || user.membershipStatus !== 'pending') {
+    return <RequestForm onSent={() => setEditing(false)} />;
+  }
   return (
     <DetailScreen eyebrow="Membership" title="Your facility">
       <EmptyState
         icon="clock-outline"
         title="Pending"
-        message={`A coach at ${facility.name} will check number ${user.membershipNumber}. This screen moves on by itself.`}
+        message={`A coach at ${facility.name} will check ${user.membershipNumber ? `number ${user.membershipNumber}` : 'your membership'}. This screen moves on by itself.`}
       >
         <Button
           label="Learn the movements"
@@ -35,6 +35,7 @@ const Facility = ({ navigation }) => {
         />
         <Button kind="quiet" label="Correct my request" onPress={() => setEditing(true)} />
       </EmptyState>
+      <CancelRequest key={user.facilityId} />
     </DetailScreen>
   );
 };

@@ -1,10 +1,13 @@
+import { standingOf } from '@fitness-benchmark-tracker/rules';
 import { useNavigation } from '@react-navigation/native';
 import Button from '../../components/Button';
 import EmptyState from '../../components/EmptyState';
 import { useMe } from '../../data/me';
+import { refusalNote } from './standings';
 
 const noteFor = ({ user, facility }) =>
-  ({
+  refusalNote(standingOf(user), facility) ??
+  {
     none: {
       title: 'Choose your gym',
       message: 'Benchmarks, habits and the challenge open once your gym verifies you.',
@@ -15,12 +18,7 @@ const noteFor = ({ user, facility }) =>
       message: `Pending at ${facility?.name}. This opens as soon as a coach verifies you; Learn is open now.`,
       action: 'Check my request',
     },
-    rejected: {
-      title: 'Request rejected',
-      message: `${facility?.name} could not match your membership number. Check it and send it again.`,
-      action: 'Correct my request',
-    },
-  })[user.membershipStatus];
+  }[user.membershipStatus];
 
 const MembershipLock = () => {
   const navigation = useNavigation();

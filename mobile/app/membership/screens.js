@@ -1,3 +1,4 @@
 import Facility from './Facility';
+import Name from './Name';
 
-export default { everyone: { Facility } };
+export default { everyone: { Facility, Name } };

@@ -1,4 +1,7 @@
 import LateEntry from './LateEntry';
-import PendingMembers from './PendingMembers';
+import Members from './Members';
+import Roster from './Roster';
+import RosterMember from './RosterMember';
+import StaffHome from './StaffHome';
 
-export default { staff: { PendingMembers, LateEntry } };
+export default { staff: { StaffHome, Members, Roster, RosterMember, LateEntry } };
