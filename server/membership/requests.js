@@ -10,6 +10,7 @@ import {
 import { updateUser } from '../accounts/users.js';
 import { atomically, upsert } from '../database/conflicts.js';
 import { refuse } from '../http/refuse.js';
+import { pinPastQuarters } from '../quarters/queries.js';
 import { heldToChange, selectUser } from '../staff/rights.js';
 import { instant } from '../time.js';
 import { facilityById, forgetFormerMembership, formerMembership, named } from './queries.js';
@@ -23,12 +24,18 @@ const asMover = (db, userId, work) =>
     return work(trx, user);
   });
 
-const moveTo = async (trx, user, { facilityId, membershipNumber }, standing) => {
+const setMembership = async (trx, user, { facilityId, membershipNumber }, standing) => {
   await updateUser(trx, user.id, { facilityId, membershipNumber, ...withStanding(standing) });
   // Late entry was one gym's word, and does not follow the member to another.
   if (user.facilityId !== facilityId) {
     await trx.deleteFrom('lateEntries').where('userId', '=', user.id).execute();
   }
+};
+
+/** Gives `user` a membership. Quarters that have ended stay judged by the gym that they leave. */
+export const moveTo = async (trx, user, membership, standing, now) => {
+  if (user.facilityId !== membership.facilityId) await pinPastQuarters(trx, user.id, now);
+  await setMembership(trx, user, membership, standing);
 };
 
 const rememberMembership = (trx, { id, facilityId, membershipNumber }, now) =>
@@ -55,7 +62,7 @@ export const requestMembership = (db, userId, { name, ...wanted }, now) =>
     }
     if (standing === 'verified') await rememberMembership(trx, user, now);
     if (standing === 'removed') await forgetFormerMembership(trx, userId);
-    await moveTo(trx, user, wanted, 'pending');
+    await moveTo(trx, user, wanted, 'pending', now);
   });
 
 const isNumberTaken = async (db, { userId, facilityId, membershipNumber }) => {
@@ -91,6 +98,6 @@ export const cancelRequest = (db, userId, now) =>
           : 'You have no earlier membership to go back to. Correct your request, or ask a coach.';
       refuse('out_of_date', { reason });
     }
-    await moveTo(trx, user, back, back.membershipStatus);
+    await setMembership(trx, user, back, back.membershipStatus);
     await forgetFormerMembership(trx, userId);
   });
