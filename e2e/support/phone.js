@@ -11,6 +11,9 @@ const PHONE = {
 // Chromium logs each refused or dropped request, and Paper's input asks the web for a native driver.
 const NOT_OURS = /^(Failed to load resource|Animated: `useNativeDriver`)/;
 
+// Asked every few seconds whatever the member does, so a count of calls leaves it out.
+const HEARTBEAT = '/me/rights';
+
 // Runs in the page. A driver clicks faster than any person, and more unevenly on a busy machine,
 // so each click is stamped a second after the last, or `nextTapAfterMs` after it.
 const stampClicks = () => {
@@ -62,7 +65,8 @@ export const openPhone = async (
   page.on('request', (request) => {
     const { origin, pathname } = new URL(request.url());
     if (origin !== gym.url) faults.push(`Asked another host: ${request.url()}`);
-    if (request.resourceType() === 'fetch') calls.push(`${request.method()} ${pathname}`);
+    if (request.resourceType() === 'fetch' && pathname !== HEARTBEAT)
+      calls.push(`${request.method()} ${pathname}`);
   });
 
   const find = (role, name) => page.getByRole(role, { name, exact: typeof name === 'string' });

@@ -1,1 +1,4 @@
-export default {};
+import ClassScores from './ClassScores';
+import CoachedClass from './CoachedClass';
+
+export default { staff: { CoachedClass, ClassScores } };

@@ -1,6 +1,7 @@
 import { isStaff, isVerified } from '@fitness-benchmark-tracker/rules';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import { useMe } from '../../data/me';
+import { useRightsWatch } from '../../data/rights';
 import account from '../account/screens';
 import challenge from '../challenge/screens';
 import coachedClass from '../class/screens';
@@ -49,6 +50,7 @@ const screensFor = (user) =>
 // A screen that leaves the list closes by itself, so losing a right never strands anyone on it.
 const MemberStack = () => {
   const screens = screensFor(useMe().user);
+  useRightsWatch();
 
   return (
     <Navigation home="Tabs">
