@@ -217,7 +217,7 @@ scene(
     const phone = await open();
     await phone.tap('Sign up');
     await signUp(phone, 'right@example.com', '737 555 0192');
-    await phone.tap('Sign in with this number');
+    await phone.tap('Sign in');
     await phone.isOn('Sign in');
     await phone.type('Password', DEMO_PASSWORD);
     await phone.tap('Text me a code');

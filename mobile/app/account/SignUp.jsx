@@ -19,10 +19,10 @@ const SignUp = ({ navigation }) => {
       verify={verify}
       nextSteps={{
         email_in_use: [{ label: 'Sign in', onPress: () => navigation.replace('SignIn') }],
-        // That account has some other email, so this one would lead nowhere.
+        // That account has some other email, so the way in is by its number.
         phone_in_use: [
           {
-            label: 'Sign in with this number',
+            label: 'Sign in',
             onPress: () => navigation.replace('SignIn', { byPhone: true }),
           },
           { label: 'Get help', onPress: () => navigation.navigate('About') },

@@ -15,12 +15,6 @@ const Welcome = ({ navigation }) => {
     <>
       <Button label="Sign up" onPress={() => navigation.navigate('SignUp')} />
       <Button kind="quiet" label="Sign in" onPress={() => navigation.navigate('SignIn')} />
-      <Button
-        kind="link"
-        compact
-        label="Privacy and support"
-        onPress={() => navigation.navigate('About')}
-      />
     </>
   );
 
@@ -43,6 +37,12 @@ const Welcome = ({ navigation }) => {
           </AppText>
         </RiseIn>
       </View>
+      <Button
+        kind="link"
+        compact
+        label="Privacy and support"
+        onPress={() => navigation.navigate('About')}
+      />
     </Screen>
   );
 };
