@@ -20,9 +20,6 @@ export const weekdayOf = (day) => (new Date(day).getUTCDay() + 6) % 7;
 export const daysEndingOn = (lastDay, count) =>
   Array.from({ length: count }, (_, index) => addDays(lastDay, index + 1 - count));
 
-/** The date on this device's clock at that moment. */
-export const deviceDay = (ms) => utcDay(ms - new Date(ms).getTimezoneOffset() * MINUTE_MS);
-
 /** The latest date that a phone anywhere can show at that moment. */
 export const latestDayAnywhere = (ms) => utcDay(ms + LEADING_ZONE_MS);
 

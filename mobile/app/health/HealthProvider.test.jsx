@@ -12,12 +12,12 @@ const STORE = { ios: 'Apple Health', android: 'Health Connect' }[Platform.OS];
 const LAST_YEAR = '2020-01-06';
 
 const mockSynced = new Map();
-const mockEditDay = async (date, valuesFor) =>
+const mockKeepFigures = async (date, valuesFor) =>
   mockSynced.set(date, valuesFor({ source: 'health' }));
 const mockSignIn = { storage: { readJson: async () => null, writeJson: async () => {} } };
 
 jest.mock('../../context/SignInContext', () => ({ useSignIn: () => mockSignIn }));
-jest.mock('../../data/habits', () => ({ useEditHabitDay: () => mockEditDay }));
+jest.mock('../../data/habits', () => ({ useKeepSyncedFigures: () => mockKeepFigures }));
 jest.mock('../../data/me', () => ({
   useMe: () => ({ isStandIn: false, user: { role: 'member', membershipStatus: 'verified' } }),
 }));

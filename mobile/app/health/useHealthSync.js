@@ -6,7 +6,7 @@ import {
 } from '@fitness-benchmark-tracker/rules';
 import { useCallback, useEffect } from 'react';
 import { useToday } from '../../context/TodayContext';
-import { useEditHabitDay } from '../../data/habits';
+import { useKeepSyncedFigures } from '../../data/habits';
 import { nowAndOnForeground } from '../../services/foreground';
 
 const DAYS_SYNCED = 7;
@@ -21,16 +21,16 @@ const newFigures = (day, reading) =>
 
 /** Syncs the last week at each return to the app, and gives a way to sync one day at once. */
 export const useHealthSync = (source) => {
-  const editDay = useEditHabitDay();
+  const keepFigures = useKeepSyncedFigures();
   const today = useToday();
 
   const sync = useCallback(
     async (dates) => {
       for (const reading of (await source?.read(dates)) ?? []) {
-        await editDay(reading.date, (day) => newFigures(day, reading), { source: 'health' });
+        await keepFigures(reading.date, (day) => newFigures(day, reading));
       }
     },
-    [source, editDay],
+    [source, keepFigures],
   );
 
   // A locked phone refuses the read. The figures stand until the next foreground.

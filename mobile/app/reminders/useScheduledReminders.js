@@ -1,8 +1,7 @@
-import { HABITS, isHabitDone } from '@fitness-benchmark-tracker/rules';
+import { HABITS, habitsDoneOn } from '@fitness-benchmark-tracker/rules';
 import { useEffect } from 'react';
 import { usePreferences } from '../../context/PreferencesContext';
-import { useToday } from '../../context/TodayContext';
-import { useHabitDays } from '../../data/habits';
+import { useHabitDay } from '../../data/habits';
 import { useMe } from '../../data/me';
 import { nowAndOnForeground } from '../../services/foreground';
 import { notifier } from '../../services/notifier';
@@ -12,8 +11,8 @@ export const useScheduledReminders = () => {
   const { settings, cycle, nextCycle } = useMe();
   const { habitReminderTime, benchmarkAlerts } = settings;
   const { lastReminderTime, prefer } = usePreferences();
-  const day = useHabitDays().dayOn(useToday());
-  const completeDay = HABITS.every(({ id }) => isHabitDone(day, id)) ? day.date : null;
+  const day = useHabitDay();
+  const completeDay = habitsDoneOn(day) === HABITS.length ? day.date : null;
 
   useEffect(
     () => nowAndOnForeground(() => notifier.scheduleHabitReminder(habitReminderTime, completeDay)),
