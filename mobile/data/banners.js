@@ -22,15 +22,6 @@ export const keepBanner = (cache, answer) => {
   });
 };
 
-/** Puts a confirmed score, and any banner it earned, where every screen reads it at once. */
-export const useKeepScore = () => {
-  const cache = useQueryClient();
-  return (score, banner) => {
-    keepBanner(cache, { score, newRecord: Boolean(banner), previousBest: banner?.previousBest });
-    amendMe(cache, ({ scores }) => ({ scores: withScore(scores, score) }));
-  };
-};
-
 /**
  * The news not yet dismissed; with `movementId`, only that one's. `records` are the new PRs, each
  * `{ score, beaten }`, and `unseen` the scores that a coach has entered, PR or not.

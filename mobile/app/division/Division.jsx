@@ -1,86 +1,42 @@
-import {
-  cycleName,
-  divisionName,
-  DIVISIONS,
-  entryFor,
-  fullDate,
-  MOVEMENTS,
-} from '@fitness-benchmark-tracker/rules';
-import { useQueryClient } from '@tanstack/react-query';
+import { cycleName, divisionName, DIVISIONS, fullDate } from '@fitness-benchmark-tracker/rules';
 import { useState } from 'react';
-import AppText from '../../components/AppText';
 import Button from '../../components/Button';
-import Card from '../../components/Card';
 import ConfirmDialog from '../../components/ConfirmDialog';
 import DetailScreen from '../../components/DetailScreen';
-import FailureNotice from '../../components/FailureNotice';
-import Pill from '../../components/Pill';
 import RiseIn from '../../components/RiseIn';
-import Row from '../../components/Row';
-import { ME, useMe, useRefresh } from '../../data/me';
-import { useLoadUnit } from '../../data/units';
-import { useApi } from '../../data/api';
-import { amendCache } from '../../data/cache';
+import WriteNotice from '../../components/WriteNotice';
+import { useMe } from '../../data/me';
+import { useLockDivision } from '../../data/quarters';
 import { haptics } from '../../services/haptics';
-import { targetText } from '../../utils/format';
-import { useAction } from '../../utils/useAction';
+import { suggestionsFor } from '../goals/suggestions';
+import UnitSwitch from '../logging/UnitSwitch';
+import CycleTurnedNotice from '../recap/CycleTurnedNotice';
+import DivisionCard from './DivisionCard';
 
-const DivisionCard = ({ id, name, onChoose }) => {
-  const { targets, division } = useMe();
-  const loadUnit = useLoadUnit();
-  return (
-    <Card>
-      <Row spread wraps>
-        <AppText kind="heading" role="heading" aria-level={2}>
-          {name}
-        </AppText>
-        {division === id && <Pill icon="lock" label="Your division" />}
-      </Row>
-      {MOVEMENTS.map((movement) => (
-        <Row key={movement.id} spread wraps>
-          <AppText kind="note" tone="secondary">
-            {movement.name}
-          </AppText>
-          <AppText kind="strong">
-            {targetText(movement, entryFor(targets, movement.id, id), loadUnit)}
-          </AppText>
-        </Row>
-      ))}
-      <Button
-        compact
-        kind={division ? 'quiet' : 'primary'}
-        label={`Choose ${name}`}
-        disabled={division !== null}
-        onPress={() => onChoose(id)}
-      />
-    </Card>
-  );
-};
-
-const Division = ({ navigation }) => {
-  const api = useApi();
-  const cache = useQueryClient();
-  const refresh = useRefresh();
-  const { cycle, division } = useMe();
+const Division = ({ navigation, route }) => {
+  const me = useMe();
+  const { cycle, division } = me;
   const [choice, setChoice] = useState(null);
   const lockEnd = fullDate(cycle.endDate);
 
-  const lock = useAction(async () => {
-    setChoice(null);
-    try {
-      const answer = await api.post('division-choice', { division: choice });
-      amendCache(cache, ME, () => answer);
-    } catch (error) {
-      if (error.code === 'division_locked') refresh();
-      throw error;
-    }
-    haptics.commit();
-    navigation.goBack();
+  // With no score yet, suggested goals would only repeat the targets that were just chosen.
+  const leadsToGoals =
+    route.params?.opensCycle && me.scores.length > 0 && suggestionsFor(me).length > 0;
+  const lock = useLockDivision({
+    onSaved: () => {
+      haptics.commit();
+      if (leadsToGoals) navigation.replace('SuggestedGoals', route.params);
+      else navigation.goBack();
+    },
   });
+  const confirm = () => {
+    setChoice(null);
+    lock.run(choice);
+  };
 
   const footer = (
     <>
-      <FailureNotice error={lock.error} />
+      <WriteNotice write={lock} title="Division not locked" />
       <Button kind="quiet" label={division ? 'Done' : 'Decide later'} onPress={navigation.goBack} />
     </>
   );
@@ -97,18 +53,24 @@ const Division = ({ navigation }) => {
       busy={lock.busy}
       footer={footer}
     >
+      <CycleTurnedNotice subject="A division chosen" />
+      <UnitSwitch />
       {DIVISIONS.map((each, order) => (
         <RiseIn key={each.id} order={order}>
-          <DivisionCard {...each} onChoose={setChoice} />
+          <DivisionCard
+            {...each}
+            onChoose={(id) => setChoice({ cycleId: cycle.id, division: id })}
+          />
         </RiseIn>
       ))}
-      {choice && (
+      {/* A question about a cycle that has just ended is taken down. */}
+      {choice?.cycleId === cycle.id && (
         <ConfirmDialog
           icon="lock-outline"
-          title={`Lock in ${divisionName(choice)}?`}
+          title={`Lock in ${divisionName(choice.division)}?`}
           message={`Your choice is locked until this cycle ends on ${lockEnd}.`}
           confirmLabel="Confirm"
-          onConfirm={lock.run}
+          onConfirm={confirm}
           onCancel={() => setChoice(null)}
         />
       )}

@@ -1,3 +1,4 @@
 import Goals from './Goals';
+import SuggestedGoals from './SuggestedGoals';
 
-export default { verified: { Goals } };
+export default { verified: { Goals, SuggestedGoals } };

@@ -7,25 +7,27 @@ import {
   nextWeekToOpen,
   personalRecord,
   scoresOf,
+  trendOf,
   visibleScores,
 } from '@fitness-benchmark-tracker/rules';
 import { useState } from 'react';
 import Button from '../../components/Button';
 import DetailScreen from '../../components/DetailScreen';
 import EmptyState from '../../components/EmptyState';
-import FailureNotice from '../../components/FailureNotice';
 import Notice from '../../components/Notice';
 import RiseIn from '../../components/RiseIn';
 import StatTiles from '../../components/StatTiles';
+import { useBanners } from '../../data/banners';
 import { useMe } from '../../data/me';
 import { useLoadUnit } from '../../data/units';
 import { joinFacts, loadOf, NO_VALUE } from '../../utils/format';
-import { nextRecordText, openCycleIds, ownGoal, ownTarget } from '../../utils/program';
+import { aimsOf, nextRecordText, openCycleIds } from '../../utils/program';
+import { goalProgress } from '../goals/goalProgress';
+import BestAtEachLoad from './BestAtEachLoad';
 import NewRecords from './NewRecords';
 import ProgressCard from './ProgressCard';
 import ScoreHistory from './ScoreHistory';
-import { useChangeScore } from '../logging/useChangeScore';
-import { useBanners } from '../../data/banners';
+import { trendText } from './wording';
 
 const emptyMessage = (me, hasHidden) => {
   if (hasHidden) return 'Unhide a score below to see it here again.';
@@ -37,9 +39,9 @@ const emptyMessage = (me, hasHidden) => {
 const MovedRecordNotice = ({ movement, record }) => {
   const value = record?.value ?? null;
   const [seen, setSeen] = useState({ value, hasMoved: false });
-  const { banners } = useBanners(movement.id);
+  const { records } = useBanners(movement.id);
   if (seen.value !== value) setSeen({ value, hasMoved: true });
-  if (!seen.hasMoved || banners.length > 0) return null;
+  if (!seen.hasMoved || records.length > 0) return null;
   return (
     <Notice
       message={
@@ -52,12 +54,12 @@ const MovedRecordNotice = ({ movement, record }) => {
 const Movement = ({ navigation, route }) => {
   const me = useMe();
   const loadUnit = useLoadUnit();
-  const change = useChangeScore();
   const movement = movementById(route.params.movementId);
   const history = scoresOf(me.scores, movement.id);
   const visible = visibleScores(history, movement.id);
   const record = personalRecord(history, movement.id);
-  const goal = ownGoal(me, movement.id);
+  const { goal, target } = aimsOf(me, movement.id);
+  const trend = trendOf(history, movement.id, target);
 
   const tile = (icon, label, score) => ({
     icon,
@@ -68,14 +70,16 @@ const Movement = ({ navigation, route }) => {
   const tiles = [
     tile('trophy-outline', 'PR', record),
     tile('history', 'Latest', latestScore(history, movement.id)),
-    tile('flag-checkered', 'Goal', goal === null ? null : { value: goal }),
+    {
+      ...tile('flag-checkered', 'Goal', goal === null ? null : { value: goal }),
+      detail: goal !== null && goalProgress(me, movement).text,
+    },
   ];
 
   const openIds = openCycleIds(me);
   const log = (cycleId) => navigation.navigate('LogScore', { movementId: movement.id, cycleId });
   const footer = (
     <>
-      <FailureNotice error={change.error} title="Score not changed" />
       <MovedRecordNotice movement={movement} record={record} />
       {openIds.map((cycleId) => (
         <Button
@@ -99,8 +103,12 @@ const Movement = ({ navigation, route }) => {
     <DetailScreen
       eyebrow={`Most ${movement.unit} in one minute`}
       title={movement.name}
-      summary={record && nextRecordText(history, movement)}
-      busy={change.busy}
+      summary={[
+        trend && trendText(movement, trend, loadUnit),
+        record && nextRecordText(history, movement),
+      ]
+        .filter(Boolean)
+        .join('\n')}
       footer={footer}
     >
       <NewRecords movementId={movement.id} />
@@ -109,12 +117,7 @@ const Movement = ({ navigation, route }) => {
       </RiseIn>
       <RiseIn order={1}>
         {visible.length > 0 ? (
-          <ProgressCard
-            movement={movement}
-            scores={visible}
-            target={ownTarget(me, movement.id)}
-            loadUnit={loadUnit}
-          />
+          <ProgressCard movement={movement} scores={visible} target={target} />
         ) : (
           <EmptyState
             icon="chart-line"
@@ -125,12 +128,8 @@ const Movement = ({ navigation, route }) => {
       </RiseIn>
       {history.length > 0 && (
         <RiseIn order={2}>
-          <ScoreHistory
-            movement={movement}
-            scores={history}
-            loadUnit={loadUnit}
-            onToggleHidden={(score) => change.run(score, { hidden: !score.hidden })}
-          />
+          <BestAtEachLoad movement={movement} scores={history} />
+          <ScoreHistory movement={movement} scores={history} />
         </RiseIn>
       )}
     </DetailScreen>

@@ -52,6 +52,3 @@ const styles = StyleSheet.create({
 });
 
 export default RecordBanner;
-
-// Until the score form announces through ScoreOutcome.
-export const spokenRecord = () => '';

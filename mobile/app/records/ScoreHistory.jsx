@@ -1,56 +1,78 @@
 import { countText, cycleName } from '@fitness-benchmark-tracker/rules';
 import { useNavigation } from '@react-navigation/native';
-import { useState } from 'react';
+import BusyOverlay from '../../components/BusyOverlay';
 import Button from '../../components/Button';
 import Group from '../../components/Group';
 import IconButton from '../../components/IconButton';
 import ListRow from '../../components/ListRow';
+import Pill from '../../components/Pill';
 import Row from '../../components/Row';
-import { resultText } from '../../utils/format';
+import WriteNotice from '../../components/WriteNotice';
+import { useChangeScore } from '../../data/scores';
+import { useLoadUnit } from '../../data/units';
+import { haptics } from '../../services/haptics';
+import { joinFacts, resultText } from '../../utils/format';
 import ScoreMarks from './ScoreMarks';
 import { useJudge } from './useJudge';
+import { useShownCount } from './useShownCount';
 
-const FIRST_SHOWN = 8;
+const FIRST_SHOWN = 6;
+
+const ORIGINS = { coach: 'Logged by a coach', import: 'From gym records' };
+
+const HistoryRow = ({ movement, score, judged }) => {
+  const navigation = useNavigation();
+  const loadUnit = useLoadUnit();
+  const hiding = useChangeScore({ onSaved: haptics.commit });
+  const quarter = cycleName(score.cycleId);
+
+  const actions = (
+    <Row>
+      <IconButton
+        icon="pencil-outline"
+        label={`Edit ${quarter} score`}
+        onPress={() => navigation.navigate('EditScore', { scoreId: score.id })}
+      />
+      <IconButton
+        icon={score.hidden ? 'eye-outline' : 'eye-off-outline'}
+        label={`${score.hidden ? 'Unhide' : 'Hide'} ${quarter} score`}
+        onPress={() => hiding.run({ id: score.id, hidden: !score.hidden })}
+      />
+    </Row>
+  );
+
+  return (
+    <>
+      <ListRow
+        title={resultText(movement, score, loadUnit)}
+        subtitle={joinFacts(quarter, ORIGINS[score.enteredBy])}
+        trailing={actions}
+      >
+        <ScoreMarks score={score} judged={judged} showsRecord={judged.isRecord}>
+          {score.editedAt && <Pill icon="pencil" tone="secondary" label="Edited" />}
+          {score.hidden && <Pill icon="eye-off" tone="secondary" label="Hidden" />}
+        </ScoreMarks>
+      </ListRow>
+      <WriteNotice write={hiding} title="Score not changed" />
+      {hiding.busy && <BusyOverlay />}
+    </>
+  );
+};
 
 /** Every quarter's score, newest first. Hidden ones stay listed, so that they can come back. */
-const ScoreHistory = ({ movement, scores, loadUnit, onToggleHidden }) => {
-  const navigation = useNavigation();
-  const judge = useJudge();
-  const [showsAll, setShowsAll] = useState(false);
+const ScoreHistory = ({ movement, scores }) => {
+  const judge = useJudge({ fetches: true });
+  const { count, drawn, showMore } = useShownCount(FIRST_SHOWN);
   return (
     <Group label="History" count={countText(scores.length, 'quarter')}>
-      {[...scores]
+      {scores
+        .slice(-drawn)
         .reverse()
-        .slice(0, showsAll ? undefined : FIRST_SHOWN)
-        .map((score) => {
-          const quarter = cycleName(score.cycleId);
-          const actions = (
-            <Row>
-              <IconButton
-                icon="pencil-outline"
-                label={`Edit ${quarter} score`}
-                onPress={() => navigation.navigate('EditScore', { scoreId: score.id })}
-              />
-              <IconButton
-                icon={score.hidden ? 'eye-outline' : 'eye-off-outline'}
-                label={`${score.hidden ? 'Unhide' : 'Hide'} ${quarter} score`}
-                onPress={() => onToggleHidden(score)}
-              />
-            </Row>
-          );
-          return (
-            <ListRow
-              key={score.id}
-              title={resultText(movement, score, loadUnit)}
-              subtitle={quarter}
-              trailing={actions}
-            >
-              <ScoreMarks score={score} judged={judge(score)} />
-            </ListRow>
-          );
-        })}
-      {!showsAll && scores.length > FIRST_SHOWN && (
-        <Button kind="quiet" label="Show all quarters" onPress={() => setShowsAll(true)} />
+        .map((score) => (
+          <HistoryRow key={score.id} movement={movement} score={score} judged={judge(score)} />
+        ))}
+      {scores.length > count && (
+        <Button kind="quiet" label="Show earlier scores" onPress={showMore} />
       )}
     </Group>
   );
