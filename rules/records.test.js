@@ -1,16 +1,20 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
 import {
+  bannerFor,
   beatsRecord,
   cycleOfDay,
   gapToGoal,
   gapToNextRecord,
-  isBannerTrue,
+  isBelowRecord,
   latestScore,
+  meetsGoal,
   movementRing,
   personalRecord,
+  readBanner,
   scoreBefore,
   scoreInCycle,
+  suggestedGoal,
   suggestedLoadKg,
   visibleScores,
   withScore,
@@ -63,10 +67,27 @@ test('the PR ignores load and other movements, and the earlier cycle holds a tie
 test('a banner ends once its score is edited, hidden or beaten', () => {
   const banner = { movementId: LIFT, scoreId: Q2, value: 39 };
   const scores = [lift(Q1, 38), lift(Q2, 39)];
-  assert.equal(isBannerTrue(banner, scores), true);
+  assert.deepEqual(readBanner(scores, banner), { score: scores[1], beaten: scores[0] });
   for (const change of [lift(Q2, 40), lift(Q2, 39, { hidden: true }), lift(Q1, 39)]) {
-    assert.equal(isBannerTrue(banner, withScore(scores, change)), false);
+    assert.equal(readBanner(withScore(scores, change), banner), null);
   }
+});
+
+test('a margin follows later edits to the score that was beaten', () => {
+  const [old, record] = [lift(Q1, 38), lift(Q2, 41)];
+  const banner = bannerFor([old], { score: record, previousBest: 38 });
+  const beaten = (earlier) => readBanner([earlier, record], banner).beaten?.value;
+  assert.deepEqual([old, lift(Q1, 40), { ...old, hidden: true }].map(beaten), [38, 40, undefined]);
+});
+
+test('a replace is measured against the PR that it wrote over', () => {
+  const before = [lift(Q1, 38), lift(Q2, 42, { loadKg: 45 })];
+  const replaceWith = (value) => {
+    const score = lift(Q2, value, { editedAt: '2027-06-20T00:00:00.000Z' });
+    return readBanner(withScore(before, score), bannerFor(before, { score, previousBest: 42 }));
+  };
+  assert.deepEqual(replaceWith(43).beaten, { value: 42, loadKg: 45 });
+  assert.equal(replaceWith(40), null);
 });
 
 test("the latest score is the newest cycle's, never the newest edit", () => {
@@ -92,6 +113,32 @@ test('gaps to a goal and to the next PR', () => {
   assert.equal(gapToNextRecord([lift(Q1, 38), lift(Q2, 36)], LIFT), 3);
   assert.equal(gapToNextRecord([lift(Q1, 38)], LIFT), 1);
   assert.equal(gapToNextRecord([], LIFT), null);
+});
+
+test('no PR lies past the limit, and no suggested goal does', () => {
+  assert.equal(gapToNextRecord([lift(Q1, 119)], LIFT), 1);
+  assert.equal(gapToNextRecord([lift(Q1, 120), lift(Q2, 90)], LIFT), null);
+  assert.equal(suggestedGoal([lift(Q1, 119)], LIFT, null), 120);
+});
+
+test("a suggested goal is a step past the PR, else the division's target", () => {
+  const target = { targetValue: 30 };
+  assert.equal(suggestedGoal([lift(Q1, 38), lift(Q2, 20)], LIFT, target), 40);
+  assert.equal(suggestedGoal([lift(Q1, 1)], LIFT, target), 2);
+  assert.equal(suggestedGoal([lift(Q1, 38, { hidden: true })], LIFT, target), 30);
+  assert.equal(suggestedGoal([], LIFT, null), null);
+});
+
+test('a goal is met by a visible score, and a goal of zero is a goal', () => {
+  assert.equal(meetsGoal(lift(Q1, 40), 40), true);
+  assert.equal(meetsGoal(lift(Q1, 0), 0), true);
+  assert.equal(meetsGoal(lift(Q1, 39), 40), false);
+  assert.equal(meetsGoal(lift(Q1, 40, { hidden: true }), 40), false);
+  assert.equal(meetsGoal(lift(Q1, 40), null), false);
+  assert.deepEqual(
+    [37, 38, null].map((goal) => isBelowRecord(goal, lift(Q1, 38))),
+    [true, false, false],
+  );
 });
 
 test("the suggested load is the member's last, else the division's", () => {

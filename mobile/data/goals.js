@@ -27,7 +27,7 @@ export const useSetGoals = defineWrite('setGoals', {
 
 export const useRemoveGoal = defineWrite('removeGoal', {
   send: ({ api, cache }, { cycleId, movementId }) =>
-    sendToQuarter(cache, api.delete(`goals/${movementId}?cycleId=${cycleId}`)),
+    sendToQuarter(cache, api.delete(`goals/${movementId}`, { cycleId })),
   keep: ({ cache }, _, { cycleId, movementId }) => replaceGoals(cache, cycleId, [movementId], []),
   findOut: async ({ api }, { cycleId, movementId }) =>
     (await freshQuarter(api, cycleId)).goals.every((goal) => goal.movementId !== movementId),
