@@ -28,3 +28,28 @@ scene(
     await phone.sees('ends on Jun 24, 2027');
   },
 );
+
+scene('neither a double tap nor a turning cycle locks a division unread', async ({ gym, open }) => {
+  const api = await gym.as(NEWCOMER);
+  const phone = await open(NEWCOMER);
+  const confirm = phone.find('button', 'Confirm');
+
+  // The second tap of two falls on Confirm itself.
+  await phone.tap('Choose Pro Athlete');
+  const { x, y, width, height } = await confirm.boundingBox();
+  await phone.tap('Cancel');
+  const choose = await phone.find('button', 'Choose Pro Athlete').boundingBox();
+  const spot = { clientX: x + width / 2, clientY: y + height / 2, detail: 1 };
+  assert.ok(choose.x < spot.clientX && spot.clientX < choose.x + choose.width);
+  await phone.find('button', 'Choose Pro Athlete').dispatchEvent('click', spot);
+  await confirm.waitFor();
+  await phone.page.evaluate(() => (window.nextTapAfterMs = 390));
+  await phone.tap('Confirm');
+  await phone.sees('Lock in Pro Athlete?');
+
+  await gym.set({ now: '2027-03-26T05:00:01Z' });
+  await phone.tap('Confirm');
+  await phone.sees('A division chosen now counts for Q2 2027.');
+  assert.equal((await api('GET', '/me')).division, null);
+  assert.deepEqual((await api('GET', '/quarters')).quarters, []);
+});
