@@ -1,14 +1,23 @@
+import { MINUTE_MS } from '#rules';
+
 export const instant = (ms) => new Date(ms).toISOString();
 
-// Building a formatter costs far more than using one.
-const formatters = new Map();
+const calendarOf = (timeZone) => {
+  const fields = { year: 'numeric', month: '2-digit', day: '2-digit' };
+  return { formatter: new Intl.DateTimeFormat('en-US', { timeZone, ...fields }) };
+};
+
+// Building a formatter is slow, and so is using one. A date only ever turns on a whole minute.
+const calendars = new Map();
 
 /** The date on a gym's wall calendar at that moment. */
 export const dayInZone = (ms, timeZone) => {
-  if (!formatters.has(timeZone)) {
-    const fields = { year: 'numeric', month: '2-digit', day: '2-digit' };
-    formatters.set(timeZone, new Intl.DateTimeFormat('en-US', { timeZone, ...fields }));
+  if (!calendars.has(timeZone)) calendars.set(timeZone, calendarOf(timeZone));
+  const calendar = calendars.get(timeZone);
+  const minute = Math.floor(ms / MINUTE_MS);
+  if (calendar.minute !== minute) {
+    const [month, day, year] = calendar.formatter.format(ms).split('/');
+    Object.assign(calendar, { minute, date: `${year}-${month}-${day}` });
   }
-  const [month, day, year] = formatters.get(timeZone).format(ms).split('/');
-  return `${year}-${month}-${day}`;
+  return calendar.date;
 };

@@ -1,10 +1,12 @@
 import { addDays, cycleOfDay, HABIT_RING_DAYS, isVerified, latestDayAnywhere } from '#rules';
 import { readTogether } from '../database/readTogether.js';
+import { selectGoalsInCycle } from '../goals/queries.js';
 import { habitDayFromRow, selectHabitDays } from '../habits/queries.js';
 import { found } from '../http/refuse.js';
 import { facility, userFields } from '../membership/schemas.js';
 import { calendarFrom, movedWeeks, readingDay } from '../program/calendar.js';
 import { targetChanges, targetsFrom } from '../program/content.js';
+import { selectDivisionInCycle } from '../quarters/queries.js';
 import { selectScoreHistory } from '../scores/queries.js';
 import {
   CYCLE_SESSIONS_LISTED,
@@ -13,15 +15,6 @@ import {
 } from '../sessions/queries.js';
 import { settingsFields } from '../settings/schemas.js';
 import { selectOpenLateEntries } from '../staff/lateEntries.js';
-
-const selectGoalsInCycle = (db, userId, cycleId) =>
-  db.selectFrom('goals').selectAll().where('userId', '=', userId).where('cycleId', '=', cycleId);
-const selectDivisionInCycle = (db, userId, cycleId) =>
-  db
-    .selectFrom('divisionChoices')
-    .select('division')
-    .where('userId', '=', userId)
-    .where('cycleId', '=', cycleId);
 
 const NO_RECORDS = { scores: [], goals: [], lateEntries: [], habitDays: [], cycleSessions: [] };
 

@@ -1,5 +1,6 @@
 import { PostgresDialect } from 'kysely';
 import pg from 'pg';
+import { PreparingClient } from './preparingClient.js';
 
 const CONNECT_TIMEOUT_MS = 5000;
 const CONNECTIONS = 16;
@@ -20,6 +21,7 @@ const dropSilentConnections = (pool, silenceMs) => {
 export const createDialect = (connectionString, { patienceMs }) => {
   const pool = new pg.Pool({
     connectionString,
+    Client: PreparingClient,
     max: CONNECTIONS,
     connectionTimeoutMillis: CONNECT_TIMEOUT_MS,
     // A paused database never acknowledges a goodbye, which must not keep the process alive.

@@ -12,7 +12,7 @@ export const selectScoreHistory = (db, userId) =>
   selectScores(db, userId).orderBy('movementId').orderBy('cycleId');
 
 const selectWithReceipts = (db, userId) =>
-  selectScores(db, userId).select(['requestId', 'previousBest', 'version']);
+  selectScores(db, userId).select(['requestId', 'version']);
 
 export const scoreOfMember = (db, userId, id) =>
   selectWithReceipts(db, userId).where('id', '=', id).executeTakeFirst();

@@ -22,6 +22,8 @@ export const scoreFields = {
   editedAt: orNull(string),
   enteredBy: oneOf(['member', 'coach', 'import']),
   isUnseen: boolean,
+  // The PR just before this score was saved, so that a coach's entry can earn its banner later.
+  previousBest: orNull(number),
 };
 
 export const score = object(scoreFields);

@@ -1,8 +1,8 @@
 import { number, object, orNull } from '../http/schemas.js';
 import { scoreFields } from './schemas.js';
 
-// Whether the member has opened the app since is not the staff's to know.
-const { isUnseen, ...staffFields } = scoreFields;
+// These two are for the member's banner. The earlier PR may be a score that is hidden now.
+const { isUnseen, previousBest, ...staffFields } = scoreFields;
 
 export const scoreForStaff = object({ ...staffFields, value: orNull(number) });
 
