@@ -52,6 +52,7 @@ const ClockFace = ({ startedAt, movement, aim, onEnd }) => {
   const { width, height } = useWindowDimensions();
   const reading = useClockReading(startedAt, onEnd);
   const { words, fill, tone } = stageOf(reading);
+  const ink = { backgroundColor: theme[tone] };
   const size = Math.round(Math.min(0.62 * Math.min(width, PAGE_WIDTH), (height - 300) / 2.2));
 
   return (
@@ -63,10 +64,9 @@ const ClockFace = ({ startedAt, movement, aim, onEnd }) => {
         <Digits size={Math.max(size, 96)} tone={tone}>
           {String(reading.secondsLeft)}
         </Digits>
-        <View style={styles.track}>
-          <View
-            style={[styles.bar, { width: `${100 * reading.done}%`, backgroundColor: theme[tone] }]}
-          />
+        <View>
+          <View style={[styles.bar, styles.track, ink]} />
+          <View style={[styles.bar, ink, { width: `${100 * reading.done}%` }]} />
         </View>
       </View>
       {aim && <Pace {...{ movement, aim, reading }} size={Math.max(Math.round(size / 3.6), 32)} />}
@@ -83,7 +83,7 @@ const useStyles = themedStyles((theme) => ({
     borderRadius: corner.xl,
     boxShadow: theme.cardShadow,
   },
-  track: { height: 12, borderRadius: corner.pill, backgroundColor: theme.well },
+  track: { position: 'absolute', width: '100%', opacity: 0.25 },
   bar: { height: 12, borderRadius: corner.pill },
   pace: {
     padding: space.m,

@@ -17,7 +17,7 @@ const PracticeRow = ({ movement, onStart }) => {
     <ListRow
       icon={MOVEMENT_ICONS[movement.id]}
       title={`Start ${movement.name.toLowerCase()}`}
-      subtitle={aim ? paceText(movement, aim) : 'One minute, as many as you can'}
+      subtitle={aim ? paceText(movement, aim) : 'One minute, all out'}
       onPress={onStart}
     />
   );

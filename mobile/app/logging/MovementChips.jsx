@@ -1,12 +1,15 @@
 import { MOVEMENTS, scoreInCycle, scoreText } from '@fitness-benchmark-tracker/rules';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import AppText from '../../components/AppText';
 import Icon from '../../components/Icon';
 import Row from '../../components/Row';
 import Touchable from '../../components/Touchable';
-import { corner, space } from '../../constants/theme';
+import { corner, scalable, space } from '../../constants/theme';
 import { useTheme } from '../../context/ThemeContext';
 import { draftText } from './stations';
+
+// Two equal columns, or one when text is large.
+const NARROWEST = 120;
 
 const standingOf = (movement, score, draft) => {
   if (draft) {
@@ -21,10 +24,11 @@ const standingOf = (movement, score, draft) => {
 
 const MovementChip = ({ movement, standing: { icon, tone, note, spoken }, onPress }) => {
   const { tints } = useTheme();
+  const flexBasis = scalable(NARROWEST * useWindowDimensions().fontScale);
   return (
     <Touchable
       aria-label={`${movement.name}: ${spoken}`}
-      style={[styles.chip, { backgroundColor: tints[tone] }]}
+      style={[styles.chip, { flexBasis, backgroundColor: tints[tone] }]}
       onPress={onPress}
     >
       <Icon name={icon} size={18} tone={tone} />

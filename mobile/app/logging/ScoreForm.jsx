@@ -1,4 +1,4 @@
-import { cycleName, scoreInCycle, scoreText } from '@fitness-benchmark-tracker/rules';
+import { cycleName, meetsGoal, scoreInCycle, scoreText } from '@fitness-benchmark-tracker/rules';
 import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
 import Button from '../../components/Button';
@@ -23,7 +23,7 @@ import { useDraftedFields } from './useScoreFields';
 
 const GoalPill = ({ movement, goal, typed }) => {
   const label = `Goal ${scoreText(movement, goal)}`;
-  return typed >= goal ? (
+  return meetsGoal({ value: typed }, goal) ? (
     <Pill icon="check" tone="success" label={`${label} · met`} />
   ) : (
     <Pill icon="flag-checkered" label={label} />
@@ -79,7 +79,7 @@ const ScoreForm = ({ movement, cycleId, onward, onSaved }) => {
         <SaveFooter write={write} onward={onward} onSave={submit} onClock={() => setTiming(true)} />
       }
     >
-      <MarkTiles movement={movement} cycleId={cycleId} marks={marks} />
+      <MarkTiles movement={movement} marks={marks} />
       <ScoreFields
         movement={movement}
         fields={fields}
