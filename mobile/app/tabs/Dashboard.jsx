@@ -4,6 +4,7 @@ import RiseIn from '../../components/RiseIn';
 import { useMe } from '../../data/me';
 import { cycleStatus, openCycleIds } from '../../utils/program';
 import ChallengeRow from '../challenge/ChallengeRow';
+import GoalsSummary from '../goals/GoalsSummary';
 import Checklist from '../habits/Checklist';
 import CycleProgress from '../habits/CycleProgress';
 import HabitRings from '../habits/HabitRings';
@@ -27,7 +28,7 @@ const PROMPTS = [BenchmarkAlertsOffer];
 // Each inner list rises in as one block, and has a part that always draws.
 const WHILE_TESTING = [
   [WeekCards, ...PROMPTS],
-  [MovementRings],
+  [MovementRings, GoalsSummary],
   [Checklist, Water],
   [HabitSummary, HealthReadouts, ChallengeRow],
 ];
@@ -35,7 +36,7 @@ const WHILE_TESTING = [
 const BETWEEN_TESTS = [
   [Checklist],
   [Water, ...PROMPTS],
-  [CycleProgress, WeekCards],
+  [CycleProgress, WeekCards, GoalsSummary],
   [ChallengeRow, HabitSummary, HealthReadouts, MovementRings],
 ];
 
