@@ -252,6 +252,6 @@ scene(
     await phone.tap('Privacy and support');
     await phone.sees('Contact Demo Gym at support@example.com');
     await phone.sees(/Version \d+\.\d+\.\d+/);
-    await phone.sees('A hidden score shows to them only as logged');
+    await phone.sees('A hidden score shows only as logged');
   },
 );

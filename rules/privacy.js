@@ -1,3 +1,5 @@
+import { WHAT_STAFF_SEE } from './people.js';
+
 /** What the service is called where the operator has set no name for the gym. */
 export const PRODUCT_NAME = 'Fitness Benchmark Tracker';
 
@@ -30,9 +32,8 @@ export const privacyNotice = (about) => [
     id: 'staff',
     title: 'What coaches see',
     paragraphs: [
-      'Staff at the facility that you ask to join see your name, email, mobile number, sign-up date, membership number and its status.',
-      'Once you are verified, they also see your division, goals and visible scores, and can export a quarter’s results to a spreadsheet. A hidden score shows to them only as logged, without its figures.',
-      'They never see your habits, water, steps, sleep or challenge sessions. After you move to another facility they see nothing of you, though a spreadsheet that they exported earlier stays with them.',
+      WHAT_STAFF_SEE,
+      'They also see when you signed up, and never your challenge sessions. They can export a quarter’s results to a spreadsheet, which stays with them after you leave.',
       'Whoever runs the server can reach its database. Your number and each sign-in code pass through the gym’s text service and your phone carrier.',
     ],
   },

@@ -3,7 +3,7 @@ import { readPhone, readStoredPhone } from '../accounts/phone.js';
 import { signOutEverywhere } from '../accounts/tokens.js';
 import { holdUser, updateUser, userByEmail, userByPhone } from '../accounts/users.js';
 import { atomically } from '../database/conflicts.js';
-import { pinPastQuarters } from '../quarters/queries.js';
+import { moveTo } from '../membership/requests.js';
 import { findFacility } from './facilities.js';
 
 const accountOf = async (db, email) => {
@@ -18,16 +18,10 @@ export const addStaff = async (db, email, facilityName) => {
   return atomically(db, async (trx) => {
     const user = await holdUser(trx, id);
     if (!user || user.reviewEndsAt) throw new Error(`${email} is not a member's own account.`);
-    const isMoving = user.facilityId !== facility.id;
-    if (isMoving) await pinPastQuarters(trx, id, Date.now());
-    await updateUser(trx, id, {
-      role: 'staff',
-      facilityId: facility.id,
-      membershipStatus: 'verified',
-      // Another facility's number could clash with a member's here.
-      ...(isMoving && { membershipNumber: null }),
-    });
-    if (isMoving) await trx.deleteFrom('lateEntries').where('userId', '=', id).execute();
+    // Another facility's number could clash with a member's here.
+    const membershipNumber = user.facilityId === facility.id ? user.membershipNumber : null;
+    await moveTo(trx, user, { facilityId: facility.id, membershipNumber }, 'verified', Date.now());
+    await updateUser(trx, id, { role: 'staff' });
     return { email: user.email, facility };
   });
 };
