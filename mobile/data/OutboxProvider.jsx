@@ -17,7 +17,7 @@ export const OutboxProvider = ({ children }) => {
       storage,
       send: (item) => deliver(api, cache, item),
       // The server's time, so that the edits of two phones compare however their clocks are set.
-      now: () => Date.now() + (cache.getQueryData(ME).clockOffsetMs ?? 0),
+      now: () => Date.now() + cache.getQueryData(ME).clockOffsetMs,
     }),
   );
   const [opening, setOpening] = useState(null);

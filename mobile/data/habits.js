@@ -80,8 +80,6 @@ export const useKeepSyncedFigures = () => {
   );
 };
 
-export const useEditHabitDay = useKeepSyncedFigures;
-
 export const useSetWaterGoal = defineWrite('setWaterGoal', {
   send: ({ api }, wanted) => api.put('water-goal', wanted),
   keep: ({ cache }, { waterGoalMl, habitDays: changed }) =>

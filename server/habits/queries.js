@@ -12,8 +12,11 @@ const withJsonColumns = (convert) => (record) => {
   return converted;
 };
 
-export const habitDayFromRow = withJsonColumns(JSON.parse);
+const fromWholeRow = withJsonColumns(JSON.parse);
 const toRow = withJsonColumns(JSON.stringify);
+
+// In place, since `GET /me` does this to 90 fresh rows.
+export const habitDayFromRow = (row) => Object.assign(row, { stamps: JSON.parse(row.stamps) });
 
 /** Its rows go through `habitDayFromRow`. */
 export const selectHabitDays = (db, userId, from, to) =>
@@ -52,7 +55,7 @@ const changeHabitDay = (db, { userId, date, waterGoalMl }, change) =>
       .where('date', '=', date)
       .executeTakeFirst();
     const day = stored
-      ? change(habitDayFromRow(stored), { isNew: false })
+      ? change(fromWholeRow(stored), { isNew: false })
       : change({ ...emptyHabitDay(date, waterGoalMl), userId, version: 1 }, { isNew: true });
     const isWritten = await (stored
       ? updateVersion(db, stored, toRow(day))
@@ -60,7 +63,7 @@ const changeHabitDay = (db, { userId, date, waterGoalMl }, change) =>
     return isWritten ? day : null;
   });
 
-export const saveHabitChanges = (db, edit, now = Date.parse(edit.date)) =>
+export const saveHabitChanges = (db, edit, now) =>
   changeHabitDay(db, edit, (day, { isNew }) => {
     if (isNew) enforce(checkNewHabitDay(day.date, latestDayAnywhere(now)));
     return applyEdit(day, edit, now);

@@ -15,9 +15,7 @@ import { useHabitDay, useTapWater } from '../../data/habits';
 import { haptics } from '../../services/haptics';
 import { millilitres, useShowsOunces } from './waterText';
 
-/** A day's water between its two steppers. With no `date`, today's. */
-const Water = ({ date }) => {
-  const day = useHabitDay(date);
+const WaterCard = ({ date, waterMl, waterGoalMl, isDone }) => {
   const showsOunces = useShowsOunces();
   const write = useTapWater();
 
@@ -27,28 +25,23 @@ const Water = ({ date }) => {
   };
 
   return (
-    <Card label="Water" aside={`Goal ${millilitres(day.waterGoalMl)}`}>
+    <Card label="Water" aside={`Goal ${millilitres(waterGoalMl)}`}>
       <Row>
         <IconButton
           icon="minus"
           size={52}
           repeats
           label={`Remove ${millilitres(WATER_STEP_ML)}`}
-          disabled={day.waterMl === WATER_LIMIT.min}
+          disabled={waterMl === WATER_LIMIT.min}
           onPress={() => tap('remove')}
         />
         <Fill>
-          <AppText
-            kind="hero"
-            tone={isHabitDone(day, 'hydration') ? 'success' : 'text'}
-            centered
-            aria-live="polite"
-          >
-            {millilitres(day.waterMl)}
+          <AppText kind="hero" tone={isDone ? 'success' : 'text'} centered aria-live="polite">
+            {millilitres(waterMl)}
           </AppText>
           {showsOunces && (
             <AppText kind="note" tone="secondary" centered>
-              {`${fluidOunces(day.waterMl)} of ${fluidOunces(day.waterGoalMl)} fl oz`}
+              {`${fluidOunces(waterMl)} of ${fluidOunces(waterGoalMl)} fl oz`}
             </AppText>
           )}
         </Fill>
@@ -57,12 +50,25 @@ const Water = ({ date }) => {
           size={52}
           repeats
           label={`Add ${millilitres(WATER_STEP_ML)}`}
-          disabled={day.waterMl === WATER_LIMIT.max}
+          disabled={waterMl === WATER_LIMIT.max}
           onPress={() => tap('add')}
         />
       </Row>
       <WriteNotice write={write} />
     </Card>
+  );
+};
+
+/** With no `date`, today's. The card takes plain figures, so that a habit's tick does not redraw it. */
+const Water = ({ date }) => {
+  const day = useHabitDay(date);
+  return (
+    <WaterCard
+      date={date}
+      waterMl={day.waterMl}
+      waterGoalMl={day.waterGoalMl}
+      isDone={isHabitDone(day, 'hydration')}
+    />
   );
 };
 

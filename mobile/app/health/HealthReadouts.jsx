@@ -8,34 +8,30 @@ import { useHabitDay } from '../../data/habits';
 import { useHealth } from './HealthProvider';
 import { durationText, NO_VALUE } from '../../utils/format';
 
-const HealthReadouts = ({ date }) => {
+const ReadoutsCard = ({ date, steps, sleepMinutes, areStepsTyped, isSleepTyped }) => {
   const navigation = useNavigation();
-  const day = useHabitDay(date);
   const { status, storeName, openSettings } = useHealth();
-  const originOf = (field) => (isTypedFigure(day, field) ? 'Typed in' : `From ${storeName}`);
   const absence = status === 'connected' ? 'No data' : 'Not connected';
 
-  const tile = (icon, label, field, format) => ({
-    icon,
-    label,
-    value: day[field] === null ? NO_VALUE : format(day[field]),
-    detail: day[field] === null ? absence : originOf(field),
-  });
+  const reading = (figure, format, isTyped) =>
+    figure === null
+      ? { value: NO_VALUE, detail: absence }
+      : { value: format(figure), detail: isTyped ? 'Typed in' : `From ${storeName}` };
 
   // Once the system has been asked, only its own settings can change the answer.
   const goToSettings =
     status !== 'off' && openSettings
       ? () => openSettings().catch(() => {})
       : () => navigation.navigate('Profile');
-  const needsSettings = status !== 'connected' || (day.steps === null && day.sleepMinutes === null);
+  const needsSettings = status !== 'connected' || (steps === null && sleepMinutes === null);
 
   return (
     <Card label="Steps and sleep">
       <StatTiles
         raised
         tiles={[
-          tile('shoe-print', 'Steps', 'steps', withCommas),
-          tile('bed', 'Sleep', 'sleepMinutes', durationText),
+          { icon: 'shoe-print', label: 'Steps', ...reading(steps, withCommas, areStepsTyped) },
+          { icon: 'bed', label: 'Sleep', ...reading(sleepMinutes, durationText, isSleepTyped) },
         ]}
       />
       <Row spread wraps>
@@ -44,7 +40,7 @@ const HealthReadouts = ({ date }) => {
           compact
           icon="pencil-outline"
           label="Enter by hand"
-          onPress={() => navigation.navigate('StepsAndSleep', { date: day.date })}
+          onPress={() => navigation.navigate('StepsAndSleep', { date })}
         />
         {needsSettings && (
           <Button
@@ -57,6 +53,20 @@ const HealthReadouts = ({ date }) => {
         )}
       </Row>
     </Card>
+  );
+};
+
+/** With no `date`, today's. The card takes plain figures, so that a habit's tick does not redraw it. */
+const HealthReadouts = ({ date }) => {
+  const day = useHabitDay(date);
+  return (
+    <ReadoutsCard
+      date={day.date}
+      steps={day.steps}
+      sleepMinutes={day.sleepMinutes}
+      areStepsTyped={isTypedFigure(day, 'steps')}
+      isSleepTyped={isTypedFigure(day, 'sleepMinutes')}
+    />
   );
 };
 

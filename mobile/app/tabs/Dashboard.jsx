@@ -11,6 +11,7 @@ import HabitRings from '../habits/HabitRings';
 import Water from '../habits/Water';
 import HealthReadouts from '../health/HealthReadouts';
 import WeekCards from '../logging/WeekCards';
+import NamePrompt from '../membership/NamePrompt';
 import MovementRings from '../records/MovementRings';
 import NewRecords from '../records/NewRecords';
 import BenchmarkAlertsOffer from '../reminders/BenchmarkAlertsOffer';
@@ -23,7 +24,7 @@ const HabitSummary = () => (
 );
 
 // Each of these draws nothing most of the time.
-const PROMPTS = [BenchmarkAlertsOffer];
+const PROMPTS = [NamePrompt, BenchmarkAlertsOffer];
 
 // Each inner list rises in as one block, and has a part that always draws.
 const WHILE_TESTING = [
