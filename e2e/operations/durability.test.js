@@ -53,9 +53,9 @@ test('SIGTERM lets a request in flight finish, then the server exits cleanly', a
   // A second signal, as npm and some supervisors send, must not cut it short.
   server.stop('SIGTERM');
   GATEWAY_REPLIES.accepted(heldText);
-  const challenge = await accepted(signUpInFlight);
+  const sent = await accepted(signUpInFlight);
   assert.match(await succeeded(stopped), /"stopped"/);
-  await accepted(enterCode(site, await site.serve(), challenge, MEMBER.phone));
+  await accepted(enterCode(site, await site.serve(), sent, MEMBER.phone));
 });
 
 test('a caller that never finishes its request cannot keep the server from stopping', async (t) => {

@@ -53,10 +53,8 @@ test('two servers agree', async (t) => {
   const { site, servers, member } = await openPair(t);
 
   await t.test('that a code from one works once, on either', async () => {
-    const challenge = await accepted(signIn(servers[0], MEMBER));
-    const answers = await atOnce(6, servers, (each) =>
-      enterCode(site, each, challenge, MEMBER.phone),
-    );
+    const sent = await accepted(signIn(servers[0], MEMBER));
+    const answers = await atOnce(6, servers, (each) => enterCode(site, each, sent, MEMBER.phone));
     assert.deepEqual(tally(answers), { ok: 1, expired_code: 5 });
   });
 

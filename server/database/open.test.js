@@ -1,29 +1,18 @@
 import assert from 'node:assert/strict';
-import { mkdtemp, rm } from 'node:fs/promises';
-import { tmpdir } from 'node:os';
-import { join } from 'node:path';
 import { test } from 'node:test';
 import { sql } from 'kysely';
-import { emptyDatabaseUrl } from '../testing/database.js';
+import { emptyDatabaseUrl, lastingDatabaseUrl } from '../testing/database.js';
 import { atomically } from './conflicts.js';
 import { isDemoDatabase, markAsDemo } from './demoMark.js';
 import { isPostgresUrl, openDatabase } from './open.js';
-
-const lastingDatabaseUrl = async (t) => {
-  const url = await emptyDatabaseUrl();
-  if (isPostgresUrl(url)) return url;
-  const folder = await mkdtemp(join(tmpdir(), 'benchmark-database-'));
-  t.after(() => rm(folder, { recursive: true }));
-  return join(folder, 'new folder', 'gym.sqlite');
-};
 
 const using = async (url, work) => {
   const db = await openDatabase(url);
   return work(db).finally(() => db.destroy());
 };
 
-test('commits are synced, and are there when the database is opened again', async (t) => {
-  const url = await lastingDatabaseUrl(t);
+test('commits are synced, and are there when the database is opened again', async () => {
+  const url = await lastingDatabaseUrl();
   const [query, synced] = isPostgresUrl(url)
     ? [sql`show synchronous_commit`, { synchronous_commit: 'on' }]
     : [sql`pragma synchronous`, { synchronous: 2 }];
@@ -34,8 +23,8 @@ test('commits are synced, and are there when the database is opened again', asyn
   assert.equal(await using(url, isDemoDatabase), true);
 });
 
-test('a database from a newer release is refused', async (t) => {
-  const url = await lastingDatabaseUrl(t);
+test('a database from a newer release is refused', async () => {
+  const url = await lastingDatabaseUrl();
   const migration = { name: '999-later', timestamp: '2999-01-01T00:00:00.000Z' };
   await using(url, (db) => db.insertInto('kysely_migration').values(migration).execute());
   await assert.rejects(openDatabase(url), /newer release/);

@@ -11,6 +11,7 @@ const LONG_WAIT_MS = 2000;
 
 // A transaction that starts as a reader fails with SQLITE_BUSY if another process writes first.
 const BEGIN = CompiledQuery.raw('begin immediate');
+const BEGIN_READING = CompiledQuery.raw('begin');
 const COMMIT = CompiledQuery.raw('commit');
 const ROLLBACK = CompiledQuery.raw('rollback');
 
@@ -107,9 +108,10 @@ export class GroupCommitDriver extends SqliteDriver {
     return lease;
   }
 
-  async beginTransaction(lease) {
-    if (lease.held) await lease.executeQuery(BEGIN);
-    else lease.held = (await this.#takeConnectionFor(BEGIN)).connection;
+  async beginTransaction(lease, { accessMode }) {
+    const begin = accessMode === 'read only' ? BEGIN_READING : BEGIN;
+    if (lease.held) await lease.executeQuery(begin);
+    else lease.held = (await this.#takeConnectionFor(begin)).connection;
   }
 
   // After a full disk SQLite has rolled back already, and saying so would hide the cause.

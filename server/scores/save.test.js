@@ -21,6 +21,7 @@ test('a verified member with no division logs a first score, and earns the banne
     editedAt: null,
     enteredBy: 'member',
     isUnseen: false,
+    previousBest: null,
   };
   assert.deepEqual(answer, { score, newRecord: true, previousBest: null });
   assert.deepEqual(await scoresOf(member), [score]);

@@ -1,5 +1,7 @@
 import { randomUUID } from 'node:crypto';
+import { join } from 'node:path';
 import pg from 'pg';
+import { scratchFolder } from './scratchFolder.js';
 
 const POSTGRES_URL = process.env.TEST_POSTGRES_URL;
 
@@ -13,3 +15,9 @@ export const emptyDatabaseUrl = async () => {
   await admin.end();
   return Object.assign(new URL(POSTGRES_URL), { pathname: name }).href;
 };
+
+/** In a folder that does not exist yet. */
+export const sqliteFile = () => join(scratchFolder(), 'new folder', 'gym.sqlite');
+
+/** As `emptyDatabaseUrl`, for a database that a second connection can open too. */
+export const lastingDatabaseUrl = async () => (POSTGRES_URL ? emptyDatabaseUrl() : sqliteFile());

@@ -15,14 +15,14 @@ export const askForCode = async ({ stranger, texts }, flow, body) => {
 
 export const enterCode = ({ stranger }, body) => stranger.post('/auth/verify-code', body);
 
-export const withWrongCode = (challenge) => ({
-  ...challenge,
-  code: challenge.code === '000000' ? '000001' : '000000',
+export const withWrongCode = (sent) => ({
+  ...sent,
+  code: sent.code === '000000' ? '000001' : '000000',
 });
 
 /** Goes through a whole flow, and gives a caller that holds its token. */
 export const finishFlow = async (gym, flow, body, more) => {
-  const challenge = await askForCode(gym, flow, body);
-  const { token } = accepted(await enterCode(gym, { ...challenge, ...more }));
+  const sent = await askForCode(gym, flow, body);
+  const { token } = accepted(await enterCode(gym, { ...sent, ...more }));
   return { token, ...callerOf(gym.app, { token }) };
 };

@@ -61,8 +61,8 @@ export const signIn = (server, { email, password }) =>
   server.call('POST /auth/signin', { body: { email, password } });
 
 export const signUp = async (site, server, who) => {
-  const challenge = await accepted(server.call('POST /auth/signup', { body: who }));
-  return accepted(enterCode(site, server, challenge, who.phone));
+  const sent = await accepted(server.call('POST /auth/signup', { body: who }));
+  return accepted(enterCode(site, server, sent, who.phone));
 };
 
 const openWeek = async (server, { token }, timeZone) => {

@@ -9,4 +9,15 @@ export default [
     settings: ['DATABASE_URL'],
     run: from('./run/database.js', 'backupCommand'),
   },
+  {
+    name: 'copy-database',
+    operands: ['TARGET'],
+    summary: 'Copy the whole database into an empty one, such as SQLite into PostgreSQL',
+    details: [
+      'TARGET is postgres://USER@HOST/DATABASE, with its password in PGPASSWORD, or a file’s path.',
+      'Stop serve first, or later writes stay behind. A failure copies nothing.',
+    ].join('\n'),
+    settings: ['DATABASE_URL'],
+    run: from('./run/copyDatabase.js', 'copyDatabaseCommand'),
+  },
 ];
