@@ -1,14 +1,17 @@
 import { useMutation } from '@tanstack/react-query';
 import { useRef } from 'react';
+import { useSignIn } from '../context/SignInContext';
 import { shareCsv } from '../services/share';
 import { useReader } from './api';
 import { useLoadUnit } from './units';
 
-const NOT_WRITTEN = 'The file could not be made on this phone. Free some space, then try again.';
+const NOT_SHARED =
+  'This phone could not save or share the file. Check its free space, then try again.';
 
 /** Fetches a spreadsheet and hands it to the phone. It changes nothing, and is never cached. */
 const useExport = (path) => {
   const api = useReader();
+  const { hasEnded } = useSignIn();
   const unit = useLoadUnit();
   // `isPending` lags a render behind, and Android refuses a second share sheet.
   const isRunning = useRef(false);
@@ -17,8 +20,9 @@ const useExport = (path) => {
     gcTime: 0,
     mutationFn: async () => {
       const sheet = await api.get(path, { unit });
+      if (hasEnded()) return;
       await shareCsv(sheet).catch((cause) => {
-        throw new Error(NOT_WRITTEN, { cause });
+        throw new Error(NOT_SHARED, { cause });
       });
     },
     onSettled: () => {

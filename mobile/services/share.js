@@ -1,5 +1,6 @@
 import { Directory, File, Paths } from 'expo-file-system';
 import { shareAsync } from 'expo-sharing';
+import { inModalTurn } from './modalTurns';
 
 const CSV = { mimeType: 'text/csv', UTI: 'public.comma-separated-values-text' };
 
@@ -18,5 +19,5 @@ export const shareCsv = async ({ fileName, csv }) => {
   folder.create();
   const file = new File(folder, fileName);
   file.write(csv);
-  await shareAsync(file.uri, { ...CSV, dialogTitle: fileName });
+  await inModalTurn(() => shareAsync(file.uri, { ...CSV, dialogTitle: fileName }));
 };

@@ -1,4 +1,10 @@
-import { cycleName, daysEndingOn, daysOfCycle, weekDates } from '@fitness-benchmark-tracker/rules';
+import {
+  cycleName,
+  daysEndingOn,
+  daysOfCycle,
+  shortDate,
+  weekDates,
+} from '@fitness-benchmark-tracker/rules';
 import { useState } from 'react';
 import Button from '../../components/Button';
 import Card from '../../components/Card';
@@ -19,9 +25,11 @@ const OVER = 'Members will need late entry to log a score this quarter.';
 
 const isOver = (week, today) => week.benchmarkWeekEnd < today;
 
-const WeekCard = ({ form: { cycle, week, days, length, pick, resetWeek }, today }) => (
-  <Card label={weekDates(week)} aside={ownerMark(cycle.isOwn)}>
+const WeekCard = ({ form: { cycle, week, days, length, pick, isChanged, resetWeek }, today }) => (
+  <Card label={weekDates(week)} aside={isChanged ? 'Unsaved' : ownerMark(cycle.isOwn)}>
+    {/* The key turns the calendar to the week's month when that is reset or the quarter changes. */}
     <DayPicker
+      key={cycle.benchmarkWeekStart}
       chosen={daysEndingOn(week.benchmarkWeekEnd, days)}
       today={today}
       {...daysOfCycle(cycle)}
@@ -92,11 +100,12 @@ const WeekForms = ({ heading, program: { today, cycles } }) => {
   return (
     <DetailScreen
       {...heading}
+      summary={`Today is ${shortDate(today)}. Tap the week’s first day. Moving it never removes a score.`}
       busy={form.move.busy || form.reset.busy}
       footer={<SaveWeek form={form} today={today} />}
     >
       <Segmented label="Quarter" options={options} value={shown} onChange={setShown} />
-      <WeekCard key={form.cycle.id} form={form} today={today} />
+      <WeekCard form={form} today={today} />
       <LeaveGuard when={forms.some(({ isChanged }) => isChanged)} />
     </DetailScreen>
   );
@@ -106,7 +115,6 @@ const WeekEditor = () => {
   const heading = {
     eyebrow: useMe().facility.name,
     title: 'Benchmark week',
-    summary: 'Tap its first day. Moving the week never removes a score.',
   };
   return (
     <WithProgram heading={heading}>
