@@ -2,7 +2,7 @@ import assert from 'node:assert/strict';
 import { text } from 'node:stream/consumers';
 import { COACH, MEMBER } from './support/gym.js';
 import { scene } from './support/scene.js';
-import { openStaffTool } from './support/steps.js';
+import { openStaffTool } from './support/staffSteps.js';
 
 const ENTRY = '/staff/program/deadlift/pro';
 
@@ -71,10 +71,10 @@ scene(
     member.page.on('download', (download) => downloads.push(download));
     await member.tab('Profile');
     await member.loseSignal();
-    await member.tap('Export my data');
+    await member.tap(/^Export my data/);
     await member.sees('Not exported');
     await member.regainSignal();
-    await Promise.all([member.page.waitForEvent('download'), member.doubleTap('Export my data')]);
+    await Promise.all([member.page.waitForEvent('download'), member.doubleTap(/^Export my data/)]);
     await member.seesNo('Not exported');
     await member.seesNo('Making the file');
 
@@ -83,6 +83,20 @@ scene(
       ['my-benchmarks-2027-01-06.csv'],
     );
     const csv = await text(await downloads[0].createReadStream());
-    assert.match(csv, /^Score,Q4 2026,.*,Deadlift,38,reps,100,no,member/m);
+    assert.match(csv, /^Score,Q3 2026,.*,Deadlift,38,reps,100,no,member/m);
   },
 );
+
+scene('a coach exports the quarter from the roster', async ({ open }) => {
+  const coach = await open(COACH);
+  await openStaffTool(coach, 'Roster');
+  const [download] = await Promise.all([
+    coach.page.waitForEvent('download'),
+    coach.tap(/^Export Q1 2027/),
+  ]);
+  assert.equal(download.suggestedFilename(), 'austin-central-q1-2027.csv');
+  assert.match(
+    await text(await download.createReadStream()),
+    /,member@example.com,A-1041,Q1 2027,Pro Athlete,/,
+  );
+});

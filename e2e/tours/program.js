@@ -1,5 +1,5 @@
 import { COACH } from '../support/gym.js';
-import { openStaffTool } from '../support/steps.js';
+import { openStaffTool } from '../support/staffSteps.js';
 
 export default async function program({ open, stop }) {
   const phone = await open(COACH);

@@ -1,6 +1,6 @@
 import { entryFor, cycleOfDay } from '#rules';
 import { COACH, NOW } from '../support/gym.js';
-import { openStaffTool } from '../support/steps.js';
+import { openStaffTool } from '../support/staffSteps.js';
 
 const ENTRY = '/staff/program/deadlift/pro';
 const WEEK = `/staff/benchmark-weeks/${cycleOfDay(NOW.slice(0, 10)).id}`;

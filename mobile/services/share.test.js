@@ -8,7 +8,7 @@ const Q2 = { fileName: 'eastside-q2-2027.csv', csv: 'Name\r\n' };
 /** Shares the file, and gives the sheet that opened once it is closed again. */
 const shareAndClose = async (file) => {
   const sharing = shareCsv(file);
-  await new Promise((resolve) => setTimeout(resolve));
+  while (openSheets.size === 0) await new Promise((resolve) => setTimeout(resolve, 10));
   const [sheet] = openSheets;
   sheet.close();
   await sharing;

@@ -75,7 +75,8 @@ export const memberSheet = (records, unit) => {
     ...records.habitDays.map((day) => ({
       Record: 'Habits',
       Date: day.date,
-      Source: day.source,
+      // It is where the steps and sleep came from, and says nothing of the rest.
+      Source: (day.steps ?? day.sleepMinutes) === null ? null : day.source,
       ...Object.fromEntries(Object.entries(DAY_COLUMNS).map(([name, read]) => [name, read(day)])),
     })),
     ...records.sessions.map(({ date, type, minutes }) => ({

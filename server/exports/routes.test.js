@@ -61,7 +61,7 @@ test('a member’s export has all that is theirs, and nothing of anyone else', a
       `Score,Q1 2027,${NOW},Deadlift,31,reps,45,yes,member`,
       `Earlier score,Q1 2027,${NOW},Deadlift,30,reps,45`,
       'Goal,Q1 2027,Ski-erg,300,meters',
-      `Habits,${TODAY},health,no,no,no,no,750,2000`,
+      `Habits,${TODAY},no,no,no,no,750,2000`,
       `Session,${TODAY},"'@home",45,minutes`,
     ],
   );

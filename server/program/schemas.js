@@ -10,8 +10,6 @@ export const cycle = object({
   benchmarkWeekEnd: string,
 });
 
-export const lateEntry = object({ userId: string, cycleId: string, expiresAt: string });
-
 export const target = object({
   movementId,
   division,

@@ -6,7 +6,6 @@ const ExportRow = ({ title, subtitle, sheet }) => (
   <>
     <ListRow
       icon="file-export-outline"
-      name={title}
       title={title}
       subtitle={sheet.busy ? 'Making the file…' : subtitle}
       onPress={sheet.run}
