@@ -67,6 +67,12 @@ const syncedStampKey = (field) => `${field}Synced`;
 /** Synced figures keep stamps of their own, since a typed figure beats them whenever it was typed. */
 export const stampKeyOf = (field, change) => (isSynced(change) ? syncedStampKey(field) : field);
 
+export const STAMP_KEYS = [
+  ...HABIT_TOGGLES,
+  ...Object.keys(HABIT_LIMITS),
+  ...HEALTH_FIELDS.map(syncedStampKey),
+];
+
 /** A day that is typed in can still hold the other figure as it was last synced. */
 export const isTypedFigure = ({ source, stamps }, field) =>
   source === 'manual' && (stamps[field] ?? '') >= (stamps[syncedStampKey(field)] ?? '');

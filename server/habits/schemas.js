@@ -1,4 +1,4 @@
-import { HABIT_TOGGLES, WATER_ACTIONS } from '#rules';
+import { HABIT_TOGGLES, STAMP_KEYS, WATER_ACTIONS } from '#rules';
 import {
   boolean,
   dateTime,
@@ -25,7 +25,7 @@ export const habitDayFields = {
   steps: orNull(number),
   sleepMinutes: orNull(number),
   source,
-  stamps: { type: 'object', additionalProperties: string },
+  stamps: object({}, Object.fromEntries(STAMP_KEYS.map((key) => [key, string]))),
 };
 
 export const habitDay = object(habitDayFields);
