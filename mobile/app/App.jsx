@@ -23,8 +23,8 @@ const CurrentApp = () => {
 };
 
 const App = () => {
+  // The sign-in is read meanwhile.
   const [hasFonts, fontError] = useFonts(fontFiles);
-  if (!hasFonts && !fontError) return null;
 
   return (
     <ErrorBoundary onCatch={SplashScreen.hide}>
@@ -33,9 +33,7 @@ const App = () => {
           <ThemeProvider>
             <StatusBar style="auto" />
             <BehindDialogs>
-              <SignInProvider>
-                <CurrentApp />
-              </SignInProvider>
+              <SignInProvider>{(hasFonts || fontError) && <CurrentApp />}</SignInProvider>
             </BehindDialogs>
             <BusySpinner />
           </ThemeProvider>
