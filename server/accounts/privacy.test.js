@@ -34,7 +34,8 @@ test('deleting an account leaves no row about it in any table, and frees email a
   const member = { ...(await gym.addMember(contact)), ...contact };
   const calls = await sampleCalls(gym, member);
   for (const route of await registeredRoutes()) {
-    if (route.access === 'verified') accepted(await callRoute(member, route, calls[route.name]));
+    const makesRecords = route.access === 'verified' && route.method !== 'DELETE';
+    if (makesRecords) accepted(await callRoute(member, route, calls[route.name]));
   }
   const move = { facilityId: gym.away.id, membershipNumber: 'B-1' };
   accepted(await member.post('/membership-requests', move));
