@@ -4,6 +4,8 @@ import { randomUUID } from 'node:crypto';
 import { join } from 'node:path';
 import { after, before, test } from 'node:test';
 import { promisify } from 'node:util';
+import { newDatabaseIn } from '../../server/testing/database.js';
+import { tally } from '../../server/testing/gym.js';
 import { findPostgres, startCluster } from '../../server/testing/postgresCluster.js';
 import {
   accepted,
@@ -13,6 +15,7 @@ import {
   openGym,
   prepareSite,
   signIn,
+  untilHealth,
 } from './support/gym.js';
 import { assertNothingLost, newLedger, startWriting } from './support/writeLoad.js';
 
@@ -22,11 +25,7 @@ after(() => cluster?.stop());
 
 const runTool = (name, ...args) => promisify(execFile)(join(findPostgres(), name), args);
 
-const newDatabase = async () => {
-  const name = `gym_${randomUUID().slice(0, 8)}`;
-  await runTool('createdb', `--maintenance-db=${cluster.url}`, name);
-  return Object.assign(new URL(cluster.url), { pathname: name }).href;
-};
+const newDatabase = () => newDatabaseIn(cluster.url);
 
 const openPair = async (t) => {
   const gym = await openGym(t, { DATABASE_URL: await newDatabase() });
@@ -35,12 +34,6 @@ const openPair = async (t) => {
 
 const atOnce = (count, servers, send) =>
   Promise.all(Array.from({ length: count }, (_, index) => send(servers[index % 2], index)));
-
-const tally = (answers) => {
-  const counts = {};
-  for (const { body } of answers) counts[body.code ?? 'ok'] = (counts[body.code ?? 'ok'] ?? 0) + 1;
-  return counts;
-};
 
 test('servers that start together on an empty database all come up', async (t) => {
   const site = await prepareSite(t, { DATABASE_URL: await newDatabase() });
@@ -110,6 +103,7 @@ test('both servers outlast a database restart, and lose nothing', async (t) => {
     }
   });
 
+  for (const server of servers) await untilHealth(server, 200);
   for (const server of servers) await write(server);
   await assertNothingLost(servers[0], member, ledger);
 });

@@ -22,11 +22,10 @@ const explainWait = (url) => {
   };
 };
 
-/** `name` is what the operator knows this address as. */
-export const connect = (url, name = 'DATABASE_URL') =>
+export const connect = (url) =>
   openDatabase(url, { onLongWait: explainWait(url) }).catch(({ message, code }) => {
     // A host with several addresses fails with a code and no message.
-    throw new Error(`Cannot use ${name} (${databaseLabel(url)}): ${message || code}`);
+    throw new Error(`Cannot use DATABASE_URL (${databaseLabel(url)}): ${message || code}`);
   });
 
 export const withDatabase = async (work, { mayCreate = false } = {}) => {

@@ -6,6 +6,7 @@ import {
   existsSync,
   mkdtempSync,
   readdirSync,
+  readFileSync,
   realpathSync,
   rmSync,
   writeFileSync,
@@ -47,6 +48,9 @@ const clusterOwner = () => {
   }
 };
 
+const childrenOf = ({ pid }) =>
+  readFileSync(`/proc/${pid}/task/${pid}/children`, 'utf8').match(/\d+/g).map(Number);
+
 const untilReady = (server) =>
   new Promise((resolve, reject) => {
     let log = '';
@@ -65,7 +69,8 @@ const untilReady = (server) =>
 
 /**
  * A throw-away cluster on loopback, as durable as a real one. `restart(whileDown)` keeps the data
- * and the port, and awaits the optional callback while nothing is listening.
+ * and the port, and awaits the optional callback while nothing is listening. On Linux,
+ * `whilePaused(work)` freezes it with its connections open.
  */
 export const startCluster = async () => {
   const bin = findPostgres();
@@ -107,6 +112,15 @@ export const startCluster = async () => {
     await start();
   };
 
+  const signalAll = (signal) => {
+    server.kill(signal);
+    for (const pid of childrenOf(server)) process.kill(pid, signal);
+  };
+  const whilePaused = async (work) => {
+    signalAll('SIGSTOP');
+    await work().finally(() => signalAll('SIGCONT'));
+  };
+
   process.on('exit', abandon);
   try {
     writeFileSync(passwordFile, password);
@@ -120,5 +134,10 @@ export const startCluster = async () => {
     await stop();
     throw error;
   }
-  return { url: `postgres://postgres:${password}@127.0.0.1:${port}/postgres`, restart, stop };
+  return {
+    url: `postgres://postgres:${password}@127.0.0.1:${port}/postgres`,
+    restart,
+    whilePaused,
+    stop,
+  };
 };

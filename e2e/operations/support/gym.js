@@ -1,6 +1,7 @@
 import assert from 'node:assert/strict';
 import { randomUUID } from 'node:crypto';
 import { join } from 'node:path';
+import { setTimeout as sleep } from 'node:timers/promises';
 import { fileURLToPath } from 'node:url';
 import { addDays, daysOfCycle } from '#rules';
 import { startMockGateway } from '../../../server/testing/mockGateway.js';
@@ -102,3 +103,10 @@ export const logScore = (server, { token }, fields) =>
     token,
     body: { requestId: randomUUID(), movementId: 'deadlift', value: 30, ...fields },
   });
+
+export const untilHealth = async (server, status) => {
+  for (let tries = 0; (await server.call('GET /health')).status !== status; tries += 1) {
+    assert.ok(tries < 100, `/health never answered ${status}.`);
+    await sleep(200);
+  }
+};

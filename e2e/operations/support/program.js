@@ -6,6 +6,8 @@ const BIN = fileURLToPath(new URL('../../../server/cli/main.js', import.meta.url
 const WAIT_MS = 30_000;
 const LONGEST_LIFE_MS = 120_000;
 
+export const onLinux = { skip: process.platform !== 'linux' && 'It uses tools of Linux.' };
+
 /** Starts the bin. It sees only `env`, so the settings of whoever runs the tests cannot reach it. */
 export const launch = (args, env, { bin = BIN, cwd = env.HOME } = {}) => {
   const child = spawn(bin, args, {
@@ -27,7 +29,7 @@ export const launch = (args, env, { bin = BIN, cwd = env.HOME } = {}) => {
       const check = () => pattern.test(output) && resolve(pattern.exec(output));
       setTimeout(fail, WAIT_MS).unref();
       ended.then(fail, reject);
-      child.stdout.on('data', check);
+      for (const stream of [child.stdout, child.stderr]) stream.on('data', check);
       check();
     });
 
@@ -35,7 +37,7 @@ export const launch = (args, env, { bin = BIN, cwd = env.HOME } = {}) => {
     child.kill(signal);
     return ended;
   };
-  return { ended, waitFor, stop };
+  return { pid: child.pid, ended, waitFor, stop };
 };
 
 export const run = (args, env, options) => launch(args, env, options).ended;
