@@ -5,11 +5,13 @@ import { act, fireEvent, render, screen } from '@testing-library/react-native';
 import { DeviceEventEmitter, Modal, StyleSheet, Text } from 'react-native';
 import { ThemeProvider } from '../context/ThemeContext';
 import { inModalTurn } from '../services/modalTurns';
+import AboveKeyboard from './AboveKeyboard';
 import BusyOverlay from './BusyOverlay';
 import BusySpinner from './BusySpinner';
 import ConfirmDialog from './ConfirmDialog';
 import { BehindDialogs } from './DialogLayer';
 import Loading from './Loading';
+import { RevealContext } from './reveal';
 import Screen from './Screen';
 import SwitchRow from './SwitchRow';
 import TabBar from './TabBar';
@@ -22,6 +24,12 @@ const Root = ({ children }) => (
 );
 
 const draw = (children) => render(children, { wrapper: Root });
+// The window is 640 high.
+const raiseKeyboard = () =>
+  act(() =>
+    DeviceEventEmitter.emit('keyboardDidShow', { endCoordinates: { screenY: 400, height: 240 } }),
+  );
+const lowerKeyboard = () => act(() => DeviceEventEmitter.emit('keyboardDidHide', {}));
 const pass = (ms) => act(() => jest.advanceTimersByTimeAsync(ms));
 
 beforeEach(() => jest.useFakeTimers());
@@ -80,14 +88,32 @@ test('a form that opens with the keyboard already up keeps its button above it',
   const page = () => screen.root.findByProps({ role: 'main' });
   const covered = () => StyleSheet.flatten(page().props.style).paddingBottom;
   draw(<Screen key="password" footer={<Text>Next</Text>} />);
-  // The window is 640 high.
-  act(() =>
-    DeviceEventEmitter.emit('keyboardDidShow', { endCoordinates: { screenY: 400, height: 240 } }),
-  );
+  raiseKeyboard();
   screen.rerender(<Screen key="code" footer={<Text>Verify</Text>} />);
   expect(covered()).toBe(240);
-  act(() => DeviceEventEmitter.emit('keyboardDidHide', {}));
+  lowerKeyboard();
   expect(covered()).toBe(0);
+});
+
+test('a button under the field in use is scrolled above the keyboard, also when it comes later', () => {
+  const reveal = jest.fn();
+  draw(
+    <RevealContext value={reveal}>
+      <AboveKeyboard>
+        <Text>Other field</Text>
+      </AboveKeyboard>
+      <AboveKeyboard>
+        <Text>Field</Text>
+      </AboveKeyboard>
+    </RevealContext>,
+  );
+  fireEvent(screen.getByText('Field'), 'focus');
+  expect(reveal).not.toHaveBeenCalled();
+  raiseKeyboard();
+  expect(reveal).toHaveBeenCalledTimes(1);
+  fireEvent(screen.getByText('Field'), 'layout', { nativeEvent: { layout: { height: 150 } } });
+  expect(reveal).toHaveBeenCalledTimes(2);
+  lowerKeyboard();
 });
 
 test('a screen reader cannot reach behind a dialog', async () => {
