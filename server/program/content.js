@@ -9,7 +9,14 @@ export const NETWORK = 'network';
 const KEY = ['setFor', 'movementId', 'division', 'field'];
 
 const BUILT_IN = Object.entries(NETWORK_PROGRAM).flatMap(([movementId, { divisions }]) =>
-  Object.entries(divisions).map(([division, entry]) => ({ movementId, division, ...entry })),
+  Object.entries(divisions).map(([division, entry]) => ({
+    movementId,
+    division,
+    ...entry,
+    isLoadTyped: false,
+    updatedAt: null,
+    ownFields: [],
+  })),
 );
 
 const changesFor = (db, facilityIds) =>
@@ -51,7 +58,7 @@ export const targetsFrom = (changes) => {
   return BUILT_IN.map((entry) =>
     networkFirst
       .filter((each) => each.movementId === entry.movementId && each.division === entry.division)
-      .reduce(applied, { ...entry, isLoadTyped: false, updatedAt: null, ownFields: [] }),
+      .reduce(applied, entry),
   );
 };
 
