@@ -57,7 +57,7 @@ scene('a quarter ends in its recap, and the next opens on it', async ({ gym, ope
   await phone.tap('Show earlier quarters');
   await phone.tap(/^Q3 2025/);
   await phone.sees('This is your baseline.');
-  await phone.sees('Habits and sessions could not load');
+  await phone.sees('Part of this recap could not load');
 });
 
 scene('the recap can be put off, and old scores name their quarter', async ({ gym, open }) => {

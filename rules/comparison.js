@@ -56,7 +56,7 @@ export const compareScores = (score, earlier, target = null) => {
     load,
     loadChangeKg: differs ? score.loadKg - earlier.loadKg : 0,
     movedPercent:
-      differs && movedKg(earlier) > 0
+      load !== 'unknown' && movedKg(earlier) > 0
         ? Math.round((movedKg(score) / movedKg(earlier) - 1) * 100)
         : null,
   };

@@ -72,7 +72,8 @@ export const sendToQuarter = (cache, request) =>
 /** Keeps a confirmed change, unless the cached answer is of another cycle. */
 export const amendQuarter = (cache, cycleId, amend) => {
   if (cache.getQueryData(ME).cycle.id === cycleId) amendMe(cache, amend);
-  else cache.invalidateQueries();
+  else cache.invalidateQueries({ queryKey: ME });
+  cache.invalidateQueries({ queryKey: QUARTERS, exact: true });
 };
 
 /** A quarter as the server has it now, also if it has ended since a write was sent. */

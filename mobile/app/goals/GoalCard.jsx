@@ -6,6 +6,7 @@ import {
   suggestedGoal,
 } from '@fitness-benchmark-tracker/rules';
 import { useEffect } from 'react';
+import { StyleSheet } from 'react-native';
 import AppText from '../../components/AppText';
 import BusyOverlay from '../../components/BusyOverlay';
 import Button from '../../components/Button';
@@ -14,6 +15,7 @@ import Notice from '../../components/Notice';
 import NumberField from '../../components/NumberField';
 import Row from '../../components/Row';
 import WriteNotice from '../../components/WriteNotice';
+import { TOUCH_SIZE } from '../../constants/theme';
 import { useRemoveGoal, useSetGoals } from '../../data/goals';
 import { useMe } from '../../data/me';
 import { useLoadUnit } from '../../data/units';
@@ -61,7 +63,7 @@ const GoalCard = ({ movement, setUnsaved }) => {
       label={movement.name}
       aside={record ? `PR ${resultText(movement, record, loadUnit)}` : 'No PR yet'}
     >
-      <Row spread wraps>
+      <Row spread wraps style={styles.progress}>
         <AppText kind="heading" tone={isMet ? 'success' : 'text'} aria-live="polite">
           {text}
         </AppText>
@@ -100,5 +102,8 @@ const GoalCard = ({ movement, setUnsaved }) => {
     </Card>
   );
 };
+
+// As tall as Remove, so that the card keeps still when a goal comes or goes.
+const styles = StyleSheet.create({ progress: { minHeight: TOUCH_SIZE, marginVertical: -10 } });
 
 export default GoalCard;

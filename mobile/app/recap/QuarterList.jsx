@@ -8,7 +8,7 @@ import { useMe } from '../../data/me';
 import { useQuarters } from '../../data/quarters';
 import { joinFacts } from '../../utils/format';
 import { useShownCount } from '../records/useShownCount';
-import { highlightsOf, resultsOf, tallyOf } from './quarterResults';
+import { goalsMetText, resultsOf, tallyOf } from './quarterResults';
 
 const FIRST_SHOWN = 4;
 
@@ -16,14 +16,17 @@ const QuarterRow = ({ cycleId, quarter }) => {
   const navigation = useNavigation();
   const { scores, cycle } = useMe();
   const tally = tallyOf(resultsOf(scores, cycleId, quarter));
+  const lines = [
+    joinFacts(
+      quarter.division && divisionName(quarter.division),
+      `${tally.tested} of ${MOVEMENTS.length} tested`,
+    ),
+    goalsMetText(tally),
+  ];
   return (
     <ListRow
       title={joinFacts(cycleName(cycleId), cycleId === cycle.id && 'so far')}
-      subtitle={joinFacts(
-        quarter.division && divisionName(quarter.division),
-        `${tally.tested} of ${MOVEMENTS.length} tested`,
-        highlightsOf({ ...tally, records: 0 }),
-      )}
+      subtitle={lines.filter(Boolean).join('\n')}
       trailing={tally.records > 0 && <Pill icon="trophy" label={countText(tally.records, 'PR')} />}
       onPress={() => navigation.navigate('Recap', { cycleId })}
     />

@@ -43,7 +43,7 @@ const QuarterTotals = ({ cycleId }) => {
     return (
       <Notice
         icon="cloud-off-outline"
-        title="Habits and sessions could not load"
+        title="Part of this recap could not load"
         message={query.error.message}
         actions={[{ label: 'Try again', onPress: query.refetch }]}
       />

@@ -9,13 +9,14 @@ import {
 import Button from '../../components/Button';
 import DetailScreen from '../../components/DetailScreen';
 import RiseIn from '../../components/RiseIn';
+import Row from '../../components/Row';
 import StatTiles from '../../components/StatTiles';
 import { useMe } from '../../data/me';
 import { useQuarter } from '../../data/quarters';
 import { joinFacts, NO_VALUE } from '../../utils/format';
 import { resultsOf, summaryOf, tallyOf } from './quarterResults';
 import QuarterTotals from './QuarterTotals';
-import ResultRows from './ResultRows';
+import ResultCards from './ResultCards';
 
 const tilesOf = ({ tested, records, goals, goalsMet }) => [
   { icon: 'timer-outline', label: 'Tested', value: `${tested} of ${MOVEMENTS.length}` },
@@ -38,13 +39,14 @@ const Recap = ({ navigation, route: { params } }) => {
   const { first, last } = daysOfCycle(cycleById(cycleId));
 
   const footer = opensCycle && (
-    <>
+    <Row wraps>
+      <Button kind="quiet" grows label="Decide later" onPress={navigation.goBack} />
       <Button
+        grows
         label={`Start ${cycleName(me.cycle.id)}`}
         onPress={() => navigation.replace('Division', { opensCycle })}
       />
-      <Button kind="quiet" label="Decide later" onPress={navigation.goBack} />
-    </>
+    </Row>
   );
 
   return (
@@ -64,7 +66,7 @@ const Recap = ({ navigation, route: { params } }) => {
       <RiseIn>
         <StatTiles tiles={tilesOf(tally)} />
       </RiseIn>
-      <ResultRows label="Scores" results={results} />
+      <ResultCards label="Scores" results={results} />
       <RiseIn order={5}>
         <QuarterTotals cycleId={cycleId} />
       </RiseIn>

@@ -1,12 +1,13 @@
-import { cycleName } from '@fitness-benchmark-tracker/rules';
+import { countText, cycleName } from '@fitness-benchmark-tracker/rules';
 import { useNavigation } from '@react-navigation/native';
 import Button from '../../components/Button';
 import DetailScreen from '../../components/DetailScreen';
 import { useMe } from '../../data/me';
 import { useQuarter } from '../../data/quarters';
+import { joinFacts } from '../../utils/format';
 import OutcomeNotice from '../records/OutcomeNotice';
-import { highlightsOf, resultsOf, summaryOf, tallyOf } from './quarterResults';
-import ResultRows from './ResultRows';
+import { goalsMetText, resultsOf, summaryOf, tallyOf } from './quarterResults';
+import ResultCards from './ResultCards';
 
 /** The week against the quarter before. `answer` is the save that has just completed it, if any. */
 const WeekResults = ({ cycleId, answer }) => {
@@ -23,7 +24,11 @@ const WeekResults = ({ cycleId, answer }) => {
       footer={<Button label="Done" onPress={navigation.goBack} />}
     >
       {answer && <OutcomeNotice answer={answer} />}
-      <ResultRows label="Scores" count={highlightsOf(tally)} results={results} />
+      <ResultCards
+        label="Scores"
+        count={joinFacts(tally.records > 0 && countText(tally.records, 'PR'), goalsMetText(tally))}
+        results={results}
+      />
     </DetailScreen>
   );
 };

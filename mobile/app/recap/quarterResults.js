@@ -1,5 +1,4 @@
 import { countText, judgeScore, MOVEMENTS, scoreInCycle } from '@fitness-benchmark-tracker/rules';
-import { joinFacts } from '../../utils/format';
 import { aimsOf } from '../../utils/program';
 
 /** Each movement's score in a quarter, judged by that quarter's own target and goal. */
@@ -28,16 +27,12 @@ export const summaryOf = (scores, cycleId, { tested, compared, gains }) => {
   if (compared > 0) {
     return gains > 0
       ? `Up on ${gains} of ${countText(compared, 'movement')} since your last test.`
-      : 'No movement was up on your last test. Every score still counts.';
+      : 'Each score stands beside your last test.';
   }
   return scores.some((score) => score.cycleId < cycleId)
     ? 'There is no visible earlier score to set these against.'
     : 'This is your baseline. Later quarters are measured against it.';
 };
 
-/** "2 PRs · 1 of 3 goals met" */
-export const highlightsOf = ({ records, goals, goalsMet }) =>
-  joinFacts(
-    records > 0 && countText(records, 'PR'),
-    goals > 0 && `${goalsMet} of ${countText(goals, 'goal')} met`,
-  );
+export const goalsMetText = ({ goals, goalsMet }) =>
+  goals > 0 ? `${goalsMet} of ${countText(goals, 'goal')} met` : null;

@@ -3,7 +3,12 @@ import Pill from '../../components/Pill';
 import { useLoadUnit } from '../../data/units';
 import { loadChangeText, movedText } from './wording';
 
-const TONES = { gain: 'success', loss: 'warning', tie: 'secondary', mixed: 'secondary' };
+export const VERDICT_TONES = {
+  gain: 'success',
+  loss: 'warning',
+  tie: 'secondary',
+  mixed: 'secondary',
+};
 
 const ChangePill = ({ movement, change, tone }) => {
   if (change === 0) return <Pill icon="arrow-right" tone={tone} label="Same" />;
@@ -18,7 +23,7 @@ const ChangePill = ({ movement, change, tone }) => {
 /** Draws what `compareScores` found. Where reps were traded for load, the work moved is shown. */
 const ComparisonPills = ({ movement, comparison }) => {
   const { verdict, change } = comparison;
-  const tone = TONES[verdict];
+  const tone = VERDICT_TONES[verdict];
   const loadChange = loadChangeText(comparison, useLoadUnit());
   if (!loadChange) return <ChangePill movement={movement} change={change} tone={tone} />;
 

@@ -4,12 +4,13 @@ import { StyleSheet, View } from 'react-native';
 import AppText from '../../components/AppText';
 import Button from '../../components/Button';
 import Card from '../../components/Card';
+import Pill from '../../components/Pill';
 import Row from '../../components/Row';
 import Segmented from '../../components/Segmented';
 import { useLoadUnit } from '../../data/units';
 import { joinFacts, loadOf, resultText } from '../../utils/format';
 import { CHART_VIEWS } from './chartViews';
-import ComparisonPills from './ComparisonPills';
+import ComparisonPills, { VERDICT_TONES } from './ComparisonPills';
 import ScoreChart from './ScoreChart';
 import { useJudge } from './useJudge';
 
@@ -36,6 +37,7 @@ const ProgressCard = ({ movement, scores, target }) => {
   const plotted = plotsAll ? plottable : plottable.slice(-FIRST_PLOTTED);
   const selected = plotted.find(({ id }) => id === selectedId) ?? plotted.at(-1);
   const { comparison } = judge(selected);
+  const change = comparison && view.changeOf?.(comparison, loadUnit);
   const aim = targetAsScore(movement, target, loadUnit);
 
   const points = plotted.map((score) => ({
@@ -55,7 +57,10 @@ const ProgressCard = ({ movement, scores, target }) => {
           <AppText kind="hero" style={styles.figure}>
             {view.textOf(selected, movement, loadUnit)}
           </AppText>
-          {comparison && <ComparisonPills movement={movement} comparison={comparison} />}
+          {comparison && !view.changeOf && (
+            <ComparisonPills movement={movement} comparison={comparison} />
+          )}
+          {change && <Pill tone={VERDICT_TONES[comparison.verdict]} label={change} />}
         </Row>
         <Row spread wraps rowGap={0}>
           <AppText kind="note" tone="secondary">

@@ -1,5 +1,4 @@
 import { movementById } from '@fitness-benchmark-tracker/rules';
-import { StyleSheet } from 'react-native';
 import Pill from '../../components/Pill';
 import Row from '../../components/Row';
 import { space } from '../../constants/theme';
@@ -7,8 +6,8 @@ import ComparisonPills from './ComparisonPills';
 import { LIGHTER_THAN_TARGET } from './wording';
 
 /** A score's change from the one before it and its other marks, from `judgeScore`'s `judged`. */
-const ScoreMarks = ({ score, judged, showsRecord, children }) => (
-  <Row wraps gap={6} style={styles.marks}>
+const ScoreMarks = ({ score, judged, showsRecord, gapAbove = space.xs, children }) => (
+  <Row wraps gap={6} style={{ marginTop: gapAbove }}>
     {showsRecord && <Pill icon="trophy" label="PR" />}
     {judged.comparison && (
       <ComparisonPills movement={movementById(score.movementId)} comparison={judged.comparison} />
@@ -18,7 +17,5 @@ const ScoreMarks = ({ score, judged, showsRecord, children }) => (
     {children}
   </Row>
 );
-
-const styles = StyleSheet.create({ marks: { marginTop: space.xs } });
 
 export default ScoreMarks;

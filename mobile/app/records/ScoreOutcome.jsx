@@ -39,7 +39,7 @@ const ScoreOutcome = ({ answer }) => {
             />
             <View style={styles.against}>
               <AppText kind="eyebrow" tone="secondary">
-                {previous ? `Against ${cycleName(previous.cycleId)}` : 'Your baseline'}
+                {previous ? `Against ${cycleName(previous.cycleId)}` : 'Nothing to compare yet'}
               </AppText>
               <AppText kind={previous ? 'headline' : 'note'}>
                 {previous

@@ -1,8 +1,12 @@
 import { loadIn, loadText, movedKg, scoreText, withCommas } from '@fitness-benchmark-tracker/rules';
+import { loadChangeText, movedText } from './wording';
 
 const movedIn = (loadUnit, score) => Math.round(loadIn(loadUnit, movedKg(score)));
 
-/** What the chart can plot. `figureOf` and `textOf` take `(score, movement, loadUnit)`. */
+/**
+ * What the chart can plot. `figureOf` and `textOf` take `(score, movement, loadUnit)`. A view that
+ * needs a load has `changeOf`, which puts a comparison in its own terms.
+ */
 export const CHART_VIEWS = [
   {
     value: 'score',
@@ -16,6 +20,7 @@ export const CHART_VIEWS = [
     needsLoad: true,
     figureOf: (score, _, loadUnit) => loadIn(loadUnit, score.loadKg),
     textOf: (score, _, loadUnit) => loadText(loadUnit, score.loadKg),
+    changeOf: loadChangeText,
   },
   {
     value: 'moved',
@@ -23,5 +28,6 @@ export const CHART_VIEWS = [
     needsLoad: true,
     figureOf: (score, _, loadUnit) => movedIn(loadUnit, score),
     textOf: (score, _, loadUnit) => `${withCommas(movedIn(loadUnit, score))} ${loadUnit}`,
+    changeOf: movedText,
   },
 ];
