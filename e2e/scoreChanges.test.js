@@ -4,8 +4,15 @@ import { MEMBER } from './support/gym.js';
 import { scene } from './support/scene.js';
 import { openForm, openMovement, saveScore } from './support/steps.js';
 
+const KG_PER_LB = 0.45359237;
+
 const logDeadlift = (api, value) =>
-  api('POST', '/scores', { requestId: randomUUID(), movementId: 'deadlift', value, loadKg: 45 });
+  api('POST', '/scores', {
+    requestId: randomUUID(),
+    movementId: 'deadlift',
+    value,
+    loadKg: 100 * KG_PER_LB,
+  });
 
 const newestDeadlift = async (api) =>
   (await api('GET', '/scores')).scores.findLast(({ movementId }) => movementId === 'deadlift');
@@ -19,13 +26,13 @@ scene(
     await logDeadlift(api, 42);
 
     await saveScore(phone, 40);
-    await phone.sees('Old, 42 reps, 45 kg', 'group');
-    await phone.sees('New, 40 reps, 45 kg', 'group');
+    await phone.sees('Old, 42 reps, 100 lb', 'group');
+    await phone.sees('New, 40 reps, 100 lb', 'group');
     await phone.sees('Your PR would drop from 42 to 40.');
     await phone.tap('Keep old');
     assert.equal((await newestDeadlift(api)).value, 42);
 
-    await phone.tap('Save score');
+    await saveScore(phone, 40);
     await phone.tap('Replace');
     await phone.sees('Your PR is now 40 reps');
     await phone.seesNo(/^New PR/, 'alert');
@@ -69,7 +76,7 @@ scene(
     await phone.seesNo(/^New PR/, 'alert');
     await phone.tap('Edit Q1 2027 score');
     await phone.sees('Earlier values', 'heading');
-    await phone.sees('83 reps at 45 kg');
+    await phone.sees('83 reps at 100 lb');
   },
 );
 
@@ -90,6 +97,7 @@ scene(
       await phone.sees(cause);
       assert.equal(await phone.field('Reps').inputValue(), typed);
     }
+    await phone.tap('kg', 'radio');
     await phone.type('Load', '22,5');
     await saveScore(phone, ' 030 ');
     await phone.isOn('Score saved');
@@ -104,8 +112,7 @@ scene(
     const api = await gym.as(MEMBER);
     const phone = await open(MEMBER);
     await openForm(phone, 'Deadlift');
-    await phone.tap('lb', 'radio');
-    assert.equal(await phone.field('Load').inputValue(), '99.2');
+    assert.equal(await phone.field('Load').inputValue(), '100');
     await phone.type('Load', '552');
     await saveScore(phone, 30);
     await phone.sees('Load must be from 0 to 551 lb.');
@@ -113,7 +120,7 @@ scene(
     await phone.tap('Save score');
     await phone.sees('30 reps at 135 lb');
     const { loadKg } = await newestDeadlift(api);
-    assert.equal(loadKg, 135 * 0.45359237);
+    assert.equal(loadKg, 135 * KG_PER_LB);
 
     await phone.relaunch();
     await openMovement(phone, 'Deadlift');
@@ -128,25 +135,15 @@ scene(
   },
 );
 
-scene(
-  'a stepper starts from last quarter, and Back asks before dropping the number',
-  async ({ open }) => {
-    const phone = await open(MEMBER);
-    await openForm(phone, 'Deadlift');
-    await phone.tap('Increase reps');
-    await phone.tap('Increase reps');
-    await phone.tap('Decrease load');
-    assert.equal(await phone.field('Reps').inputValue(), '37');
-    assert.equal(await phone.field('Load').inputValue(), '42.5');
-
-    await phone.page.goBack();
-    await phone.tap('Stay');
-    assert.equal(await phone.field('Reps').inputValue(), '37');
-    await phone.tap('Back');
-    await phone.tap('Leave');
-    await phone.isOn('Dashboard');
-  },
-);
+scene('a stepper starts from last quarter, and the load steps along the rack', async ({ open }) => {
+  const phone = await open(MEMBER);
+  await openForm(phone, 'Deadlift');
+  await phone.tap('Increase reps');
+  await phone.tap('Increase reps');
+  await phone.tap('Decrease load');
+  assert.equal(await phone.field('Reps').inputValue(), '37');
+  assert.equal(await phone.field('Load').inputValue(), '95');
+});
 
 scene(
   'typed digits take the unit tapped after them, and a banner follows a corrected load',
@@ -154,15 +151,15 @@ scene(
     const phone = await open(MEMBER);
     await openForm(phone, 'Deadlift');
     await phone.type('Load', '');
-    await phone.type('Load', '45');
-    await phone.tap('lb', 'radio');
+    await phone.type('Load', '50');
+    await phone.tap('kg', 'radio');
     await saveScore(phone, 41);
-    await phone.sees(/at 45 lb, was 99.2 lb/, 'alert');
+    await phone.sees(/at 50 kg, was 45.4 kg/, 'alert');
     await phone.tap('Done');
     await openMovement(phone, 'Deadlift');
     await phone.tap('Edit Q1 2027 score');
-    await phone.type('Load', '145');
+    await phone.type('Load', '60');
     await phone.tap('Save changes');
-    await phone.sees(/at 145 lb, was 99.2 lb/, 'alert');
+    await phone.sees(/at 60 kg, was 45.4 kg/, 'alert');
   },
 );

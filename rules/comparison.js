@@ -99,7 +99,11 @@ export const judgeScore = (scores, score, { target = null, goal = null } = {}) =
 export const standingToRecord = (scores, { score, previousBest }, target) => {
   const record = personalRecord(scores, score.movementId);
   if (!record) return null;
-  const comparison = compareScores(score, record, target);
+  // A late entry that ties takes the PR, and is then held against the score that had it.
+  const holder = visibleScores(scores, score.movementId).find(
+    ({ id, value }) => id !== score.id && value === record.value,
+  );
+  const comparison = compareScores(score, holder ?? record, target);
   if (record.value < previousBest) return { standing: 'dropped', record, comparison };
   if (score.value === 0) return null;
   if (comparison.change === 0) return { standing: 'matched', record, comparison };

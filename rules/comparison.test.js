@@ -64,6 +64,8 @@ test('a tie at a heavier load matches the PR, and is a gain', () => {
   const scores = history(at(38, 45), at(38, lb(135)));
   const { standing, comparison } = standingToRecord(scores, { score: scores[1], previousBest: 38 });
   assert.deepEqual([standing, comparison.load, comparison.verdict], ['matched', 'heavier', 'gain']);
+  const late = standingToRecord(scores, { score: scores[0], previousBest: 38 });
+  assert.deepEqual([late.standing, late.comparison.load], ['matched', 'lighter']);
 });
 
 test('more reps at a far lighter load set the PR, but are no gain', () => {
