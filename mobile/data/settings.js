@@ -1,5 +1,5 @@
 import { amendMe, freshMe } from './me';
-import { defineWrite, hasFields } from './write';
+import { hasFields } from './write';
 
 /** The steps of a write whose input is some of the account's settings. */
 export const SETTINGS_STEPS = {
@@ -9,15 +9,4 @@ export const SETTINGS_STEPS = {
     const { settings } = await freshMe(cache);
     return hasFields(settings, changes) && { settings };
   },
-};
-
-const useSettings = defineWrite('settings', SETTINGS_STEPS);
-
-// For screens that have no write of their own yet.
-export const useSaveSettings = () => {
-  const { run } = useSettings();
-  return async (changes) => {
-    const { error } = await run(changes);
-    if (error) throw error;
-  };
 };
