@@ -7,6 +7,7 @@ import {
 } from '@fitness-benchmark-tracker/rules';
 import { useEffect } from 'react';
 import { StyleSheet } from 'react-native';
+import AboveKeyboard from '../../components/AboveKeyboard';
 import AppText from '../../components/AppText';
 import BusyOverlay from '../../components/BusyOverlay';
 import Button from '../../components/Button';
@@ -85,19 +86,21 @@ const GoalCard = ({ movement, setUnsaved }) => {
       {!isMet && isBelowRecord(goal, record) && (
         <Notice message={`This goal is below your PR of ${scoreText(movement, record.value)}.`} />
       )}
-      <NumberField
-        label="Goal"
-        name={`${movement.name} goal`}
-        limit={scoreLimit(movement)}
-        startAt={suggestedGoal(me.scores, movementId, ownTarget(me, movementId))}
-        onSubmitEditing={save}
-        {...field.input}
-      />
-      <WriteNotice write={setting} />
-      <WriteNotice write={removing} title="Goal not removed" />
-      {isUnsaved && (
-        <Button label="Save goal" aria-label={`Save goal: ${movement.name}`} onPress={save} />
-      )}
+      <AboveKeyboard>
+        <NumberField
+          label="Goal"
+          name={`${movement.name} goal`}
+          limit={scoreLimit(movement)}
+          startAt={suggestedGoal(me.scores, movementId, ownTarget(me, movementId))}
+          onSubmitEditing={save}
+          {...field.input}
+        />
+        <WriteNotice write={setting} />
+        <WriteNotice write={removing} title="Goal not removed" />
+        {isUnsaved && (
+          <Button label="Save goal" aria-label={`Save goal: ${movement.name}`} onPress={save} />
+        )}
+      </AboveKeyboard>
       {(setting.busy || removing.busy) && <BusyOverlay />}
     </Card>
   );
