@@ -1,5 +1,6 @@
 import { paceCount, unitWord } from '@fitness-benchmark-tracker/rules';
 import { useWindowDimensions, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import AppText from '../../components/AppText';
 import { corner, PAGE_WIDTH, space } from '../../constants/theme';
 import { themedStyles, useTheme } from '../../context/ThemeContext';
@@ -7,6 +8,7 @@ import { paceText } from './paceText';
 import { useClockReading } from './useClockReading';
 
 const LAST_SECONDS = 10;
+const SMALLEST_DIGITS = 120;
 
 // From across a room the colour is read before the words.
 const stageOf = ({ phase, secondsLeft }) => {
@@ -15,6 +17,16 @@ const stageOf = ({ phase, secondsLeft }) => {
   return secondsLeft > LAST_SECONDS
     ? { words: 'Go', fill: 'button', tone: 'onFill' }
     : { words: 'Finish strong', fill: 'destructive', tone: 'onFill' };
+};
+
+// The room that the header, buttons and padding leave, over what each point of size takes: across,
+// two digits; down, their line and the pace's.
+const useDigitSize = () => {
+  const { width, height } = useWindowDimensions();
+  const { top, bottom } = useSafeAreaInsets();
+  const across = (Math.min(width, PAGE_WIDTH) - 4 * space.l) / 1.35;
+  const down = (height - top - bottom - 345) / 1.56;
+  return Math.round(Math.max(SMALLEST_DIGITS, Math.min(across, down)));
 };
 
 /** As large as the screen allows, whatever the system's text size. */
@@ -49,11 +61,10 @@ const Pace = ({ movement, aim, reading, size }) => {
 const ClockFace = ({ startedAt, movement, aim, onEnd }) => {
   const styles = useStyles();
   const theme = useTheme();
-  const { width, height } = useWindowDimensions();
+  const size = useDigitSize();
   const reading = useClockReading(startedAt, onEnd);
   const { words, fill, tone } = stageOf(reading);
   const ink = { backgroundColor: theme[tone] };
-  const size = Math.round(Math.min(0.62 * Math.min(width, PAGE_WIDTH), (height - 300) / 2.2));
 
   return (
     <View role="timer" aria-label="Test clock" style={styles.face}>
@@ -61,7 +72,7 @@ const ClockFace = ({ startedAt, movement, aim, onEnd }) => {
         <AppText kind="largeTitle" tone={tone} centered>
           {words}
         </AppText>
-        <Digits size={Math.max(size, 96)} tone={tone}>
+        <Digits size={size} tone={tone}>
           {String(reading.secondsLeft)}
         </Digits>
         <View>
@@ -69,7 +80,7 @@ const ClockFace = ({ startedAt, movement, aim, onEnd }) => {
           <View style={[styles.bar, ink, { width: `${100 * reading.done}%` }]} />
         </View>
       </View>
-      {aim && <Pace {...{ movement, aim, reading }} size={Math.max(Math.round(size / 3.6), 32)} />}
+      {aim && <Pace {...{ movement, aim, reading }} size={Math.round(size / 3.6)} />}
     </View>
   );
 };
