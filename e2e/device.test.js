@@ -116,3 +116,36 @@ scene('alerts are offered once, after the first division', async ({ gym, open })
   await phone.waitForCache('"division":"elite"');
   await phone.seesNo(ALERTS_OFFER);
 });
+
+scene(
+  'the trimmed fonts draw Latin, and leave other scripts to the system',
+  async ({ gym, open }) => {
+    await gym.db
+      .updateTable('users')
+      .set({ name: 'Nguyễn Жанна' })
+      .where('email', '=', MEMBER)
+      .execute();
+    const phone = await open(MEMBER);
+    await phone.tab('Profile');
+    const name = phone.page.getByText('Nguyễn Жанна').filter({ visible: true }).first();
+    await name.evaluate((node) => (node.id = 'name'));
+
+    const devtools = await phone.context.newCDPSession(phone.page);
+    await devtools.send('DOM.enable');
+    await devtools.send('CSS.enable');
+    const { root } = await devtools.send('DOM.getDocument');
+    const node = await devtools.send('DOM.querySelector', {
+      nodeId: root.nodeId,
+      selector: '#name',
+    });
+    const { fonts } = await devtools.send('CSS.getPlatformFontsForNode', node);
+    const drawn = fonts.map(({ isCustomFont, glyphCount }) => [
+      isCustomFont ? 'Inter' : 'system',
+      glyphCount,
+    ]);
+    assert.deepEqual(Object.fromEntries(drawn), {
+      Inter: 'Nguyễn '.length,
+      system: 'Жанна'.length,
+    });
+  },
+);

@@ -2,13 +2,14 @@
 import { HABITS } from '@fitness-benchmark-tracker/rules';
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { act, configure, fireEvent, render, screen, waitFor } from '@testing-library/react-native';
-import { AccessibilityInfo, Linking } from 'react-native';
+import { AccessibilityInfo } from 'react-native';
 import { PRIVACY_LINK } from '../constants/links';
 import { notifier } from '../services/notifier';
 import {
   fakeNetwork,
   fakeNotifications,
   fakeSecureStore,
+  openByLink,
   returnToApp,
 } from '../testing/fakeDevice';
 import { startStandIn } from '../testing/standIn';
@@ -102,7 +103,7 @@ test('a tick made offline survives a relaunch, and is sent on reconnection', asy
   expect(await screen.findByText('1 of 5 done')).toBeOnTheScreen();
 });
 
-test('the reminder skips a complete day, and goes at sign-out', async () => {
+test('the reminder skips a complete day, offline too, and goes at sign-out', async () => {
   await launchAs('member@example.com');
   await tap('Profile', 'tab');
   await tap('Daily habit reminder', 'switch');
@@ -112,6 +113,7 @@ test('the reminder skips a complete day, and goes at sign-out', async () => {
   );
 
   const schedule = jest.spyOn(notifier, 'scheduleHabitReminder');
+  await standIn.set({ offline: true });
   await tap('Dashboard', 'tab');
   for (const { name } of HABITS) await tap(name, 'checkbox');
   await waitFor(() => expect(schedule).toHaveBeenLastCalledWith('19:00', localDay(Date.now())));
@@ -121,16 +123,17 @@ test('the reminder skips a complete day, and goes at sign-out', async () => {
   await tap('Profile', 'tab');
   await waitFor(() => expect(fakeNotifications.scheduled()).toHaveLength(1));
   await tap('Sign out');
+  await screen.findByText(/not sent yet/);
+  await tap('Sign out');
   await screen.findByText('Beat your last quarter');
   expect(fakeNotifications.scheduled()).toEqual([]);
   expect(fakeSecureStore.values()).toEqual([]);
 });
 
-test('Health Connect’s privacy link opens About, and Profile follows the system’s settings', async () => {
+test('Health Connect’s privacy link opens the text, and Profile follows the system’s settings', async () => {
   const followLink = async () => {
-    const [, listener] = Linking.addEventListener.mock.calls.findLast(([name]) => name === 'url');
-    await act(async () => listener({ url: PRIVACY_LINK }));
-    expect(await screen.findByRole('heading', { name: 'About' })).toBeOnTheScreen();
+    await act(async () => openByLink(PRIVACY_LINK));
+    expect(await screen.findByRole('heading', { name: 'Privacy and support' })).toBeOnTheScreen();
     await tap('Back');
   };
   render(<App />);
@@ -158,14 +161,14 @@ test('the other member screens and the staff screens draw', async () => {
   await visit(/^Challenge/, 'No sessions yet');
   await visit('Pick a division', 'Choose Elite Athlete');
   await tap('Habits', 'tab');
-  await visit('Enter by hand', 'Sleep hours');
+  await visit('Enter by hand', 'Save');
   await tap('Learn', 'tab');
   await visit(/^Deadlift/, 'Standards');
   await tap('Profile', 'tab');
   await tap(/^Staff/);
   await visit(/^Members/, /pending@example.com/);
-  await visit(/^Roster/, 'Maya Torres');
-  await visit(/^Run a class/, 'Maya Torres');
+  await visit(/^Roster/, 'Carla Reyes');
+  await visit(/^Run a class/, 'Carla Reyes');
   await visit(/^Benchmark week/, 'Save week');
   await tap(/^Targets and guides/);
   await visit(/^Deadlift, Pro Athlete/, 'Save');

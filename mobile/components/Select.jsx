@@ -17,6 +17,7 @@ import { useDropdownModal } from './useDropdownModal';
 // React Native has no listbox role.
 const LIST_ROLE = Platform.OS === 'web' ? 'listbox' : 'list';
 
+const CLEAR_OF_SYSTEM_BARS = 64;
 const UNSEEN_TEXT = { 'aria-hidden': true };
 
 const ChoiceContext = createContext(null);
@@ -124,7 +125,7 @@ const Select = ({ label, options, value, placeholder, searchLabel, problem, chec
             }}
             backgroundColor={theme.backdrop}
             style={styles.unseenTrigger}
-            containerStyle={[styles.list, searchLabel && styles.clearOfKeyboard]}
+            containerStyle={[styles.list, searchLabel ? styles.clearOfKeyboard : styles.nearThumb]}
           />
         </ChoiceContext>
       </View>
@@ -136,14 +137,18 @@ const Select = ({ label, options, value, placeholder, searchLabel, problem, chec
 const useStyles = themedStyles((theme) => ({
   select: { gap: space.s },
   unseenTrigger: { height: 0, overflow: 'hidden', visibility: 'hidden' },
+  // Placed here: on screens that it takes for a tablet's, the library hangs the list under its
+  // field, however little room is left there.
   list: {
+    position: 'absolute',
     maxHeight: 420,
     borderWidth: 0,
     borderRadius: corner.l,
     overflow: 'hidden',
     backgroundColor: theme.card,
   },
-  clearOfKeyboard: { marginTop: space.xxl + space.xl, marginBottom: 'auto' },
+  clearOfKeyboard: { top: CLEAR_OF_SYSTEM_BARS },
+  nearThumb: { bottom: CLEAR_OF_SYSTEM_BARS },
   search: { padding: space.l, paddingBottom: space.s },
   option: {
     flexDirection: 'row',

@@ -84,11 +84,14 @@ export const fakeNotifications = {
   },
 };
 
-/** The app comes back to the front. React Native's own mock only records who listens. */
-export const returnToApp = () => {
-  const { calls, results } = require('react-native').AppState.addEventListener.mock;
-  const isListening = (index) => results[index].value.remove.mock.calls.length === 0;
-  for (const [name, listener] of calls.filter((_, index) => isListening(index))) {
-    if (name === 'change') listener('active');
-  }
-};
+// React Native's own mocks only record who listens.
+const emit = ({ addEventListener: { mock } }, name, event) =>
+  mock.calls
+    .filter(
+      ([wanted], index) => wanted === name && !mock.results[index].value.remove.mock.calls.length,
+    )
+    .forEach(([, listener]) => listener(event));
+
+export const returnToApp = () => emit(require('react-native').AppState, 'change', 'active');
+
+export const openByLink = (url) => emit(require('react-native').Linking, 'url', { url });
