@@ -1,3 +1,4 @@
+import { setTimeout as sleep } from 'node:timers/promises';
 import { MEMBERSHIP_NUMBER_LENGTH, MOST_DECISIONS } from '#rules';
 import { found } from '../http/refuse.js';
 import {
@@ -15,6 +16,8 @@ import { membershipStatus, userFields } from '../membership/schemas.js';
 import { decideMany, decideOne, noteSeenNumbers } from './decisions.js';
 import { searchPeople } from './people.js';
 import { idParams, pagingFields } from './schemas.js';
+
+const NOTING_MS = 100;
 
 const standing = oneOf(['pending', 'verified', 'rejected', 'removed']);
 const seenNumber = text(MEMBERSHIP_NUMBER_LENGTH);
@@ -41,10 +44,11 @@ export const staffMemberRoutes = async (app) => {
     async ({ member: coach, query, log }) => {
       const limit = query.limit && Number(query.limit);
       const page = await searchPeople(db, coach.facilityId, { ...query, limit });
-      // A database that takes no writes must not take the list away too.
-      await noteSeenNumbers(db, coach, page.members).catch((error) =>
+      // A database that is locked or full must not take the list away too.
+      const noting = noteSeenNumbers(db, coach, page.members).catch((error) =>
         log.warn({ code: error.code }, 'The numbers shown to a coach were not noted'),
       );
+      await Promise.race([noting, sleep(NOTING_MS)]);
       return page;
     },
   );
