@@ -2,8 +2,8 @@
 
 const SQLITE_FAULT = /^SQLITE_(BUSY|LOCKED|FULL|READONLY|IOERR|CANTOPEN|NOMEM|PROTOCOL)/;
 
-// By class: connection, resources, cancelled or shutting down, system. Then a lock, and read-only.
-const POSTGRES_FAULT = /^((08|53|57|58)\w{3}|55P03|25006)$/;
+// By class: connection, resources, cancelled, system. Then a lock, a deadlock, and read-only.
+const POSTGRES_FAULT = /^((08|53|57|58)\w{3}|55P03|40P01|25006)$/;
 
 // pg and Kysely give these no code.
 const CONNECTION_LOST =
