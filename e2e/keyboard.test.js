@@ -29,8 +29,8 @@ const byKeyboard = (phone) =>
     },
   });
 
-for (const [name, tour] of Object.entries(TOURS)) {
-  scene(`${name}: every step works by keyboard`, async ({ gym, open }) => {
+for (const tour of TOURS) {
+  scene(`${tour.name}: every step works by keyboard`, async ({ gym, open }) => {
     const reached = [];
     await takeTour(
       tour,
@@ -45,11 +45,6 @@ scene('Enter saves a score, and Escape closes a dialog or a list', async ({ open
   const phone = byKeyboard(await open(MEMBER));
   const { keyboard } = phone.page;
   await phone.tap('Log ski-erg');
-  await phone.type('Meters', '260');
-  await phone.tap('Back');
-  await phone.sees('Leave without saving?', 'dialog');
-  await keyboard.press('Escape');
-  await phone.seesNo('Leave without saving?');
   await phone.type('Meters', '261');
   await keyboard.press('Enter');
   await phone.sees(/^New PR: Ski-erg, 261 m/, 'alert');
@@ -60,4 +55,10 @@ scene('Enter saves a score, and Escape closes a dialog or a list', async ({ open
   await phone.sees('Type', 'dialog');
   await keyboard.press('Escape');
   await phone.seesNo('Run', 'option');
+
+  await phone.type('Minutes', '50');
+  await phone.tap('Back');
+  await phone.sees('Leave without saving?', 'dialog');
+  await keyboard.press('Escape');
+  await phone.seesNo('Leave without saving?');
 });

@@ -1,7 +1,7 @@
 /** From a tab, or from the staff home, to one of the tools that it lists. */
 export const openStaffTool = async (phone, tool) => {
   if (!(await phone.find('heading', 'Staff tools').isVisible())) {
-    await phone.tab('Profile');
+    await phone.tab('Dashboard');
     await phone.tap(/^Staff tools/);
   }
   await phone.isOn('Staff tools');

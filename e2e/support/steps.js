@@ -29,9 +29,3 @@ export const pick = async (phone, select, option) => {
   await phone.tap(new RegExp(`^${select}: `));
   await phone.tap(option, 'option');
 };
-
-export const openStaffTool = async (phone, tool) => {
-  await phone.tab('Profile');
-  await phone.tap(new RegExp(`^${tool} [A-Z][a-z]+ `));
-  await phone.isOn(tool);
-};

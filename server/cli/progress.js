@@ -1,6 +1,6 @@
-const EVERY_MS = 1000;
+import { withCommas } from '#rules';
 
-const withCommas = (count) => count.toLocaleString('en-US');
+const EVERY_MS = 1000;
 
 /**
  * Gives `report(done, total)`, which prints "LABEL: 1,200 of 5,000 (24%)" to standard error: at

@@ -33,4 +33,6 @@ export const object = (required, optional = {}) => ({
   additionalProperties: false,
 });
 
+export const idParams = object({ id: text(64) });
+
 export const answers = (fields = {}) => ({ 200: object(fields) });

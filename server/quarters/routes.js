@@ -1,8 +1,7 @@
 import { divisionName, fullDate } from '#rules';
 import { found, refuse } from '../http/refuse.js';
 import { answers, division, listOf, object, uuid } from '../http/schemas.js';
-import { currentCycle, namedCycle } from '../program/calendar.js';
-import { dayInZone } from '../time.js';
+import { currentCycle, gymDay, namedCycle } from '../program/calendar.js';
 import { cycleMeant } from './cycleMeant.js';
 import { quartersOf, totalsOf } from './history.js';
 import { lockDivision } from './queries.js';
@@ -57,6 +56,6 @@ export const quarterRoutes = async (app) => {
       },
     },
     ({ member, params }) =>
-      totalsOf(db, member.id, namedCycle(params.cycleId), dayInZone(clock(), member.timeZone)),
+      totalsOf(db, member.id, namedCycle(params.cycleId), gymDay(member, clock())),
   );
 };

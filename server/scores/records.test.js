@@ -2,10 +2,11 @@ import assert from 'node:assert/strict';
 import { test } from 'node:test';
 import fc from 'fast-check';
 import {
+  bannerFor,
   entryFor,
-  isBannerTrue,
   movementRing,
   personalRecord,
+  readBanner,
   shiftCycle,
   withScore,
 } from '#rules';
@@ -80,8 +81,8 @@ test('after any run of log, replace, edit, hide and unhide, PR, ring and banner 
 
       for (const each of actions) {
         const answer = await perform(member, model[each.movementId], each);
+        if (answer?.newRecord) banners.push({ slot: each.slot, ...bannerFor(cached, answer) });
         if (answer) cached = withScore(cached, answer.score);
-        if (answer?.newRecord) banners.push({ ...each, scoreId: answer.score.id });
 
         // The phone's own copy, kept up from the answers, must do as well as a fresh read.
         for (const scores of [cached, accepted(await member.get('/scores')).scores]) {
@@ -99,10 +100,12 @@ test('after any run of log, replace, edit, hide and unhide, PR, ring and banner 
             );
           }
           for (const banner of banners) {
-            const { best } = modelOf(model[banner.movementId]);
+            const slots = model[banner.movementId];
+            const { hidden, value } = slots[banner.slot];
+            const rival = modelOf(slots.with(banner.slot, null)).best?.value ?? 0;
             assert.equal(
-              isBannerTrue(banner, scores),
-              best?.slot === banner.slot && best.value === banner.value,
+              readBanner(scores, banner) !== null,
+              !hidden && value === banner.value && value > rival,
             );
           }
         }

@@ -1,10 +1,10 @@
 import { found } from '../http/refuse.js';
-import { answers, boolean, listOf, number, object, orNull } from '../http/schemas.js';
+import { answers, boolean, idParams, listOf, number, object, orNull } from '../http/schemas.js';
 import { saveScoreForMember } from './byCoach.js';
 import { saveOwnScore } from './byMember.js';
 import { changeScore } from './change.js';
 import { revisionsOf, scoreOfMember, selectScoreHistory } from './queries.js';
-import { idParams, newScore, replaceQuestion, revision, score } from './schemas.js';
+import { newScore, replaceQuestion, revision, score } from './schemas.js';
 import { scoreForStaff } from './staffView.js';
 
 const REVISIONS_LISTED = 50;

@@ -6,7 +6,6 @@ import {
   oneOf,
   orNull,
   string,
-  text,
   uuid,
 } from '../http/schemas.js';
 
@@ -27,8 +26,6 @@ export const scoreFields = {
 };
 
 export const score = object(scoreFields);
-
-export const idParams = object({ id: text(64) });
 
 export const newScore = object(
   { requestId: uuid, movementId, value: number },

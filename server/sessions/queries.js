@@ -1,5 +1,6 @@
 import { sql } from 'kysely';
 import { checkRoomForSession, daysOfCycle } from '#rules';
+import { holdUser } from '../accounts/users.js';
 import { atomically } from '../database/conflicts.js';
 import { enforce } from '../http/refuse.js';
 import { sessionFields } from './schemas.js';
@@ -46,11 +47,7 @@ export const sessionsBefore = (db, userId, position, limit) =>
 /** A member's writes take turns on their own row, so that none slips past a limit beside another. */
 const inTurn = (db, userId, work) =>
   atomically(db, async (transaction) => {
-    await transaction
-      .updateTable('users')
-      .set((eb) => ({ createdAt: eb.ref('createdAt') }))
-      .where('id', '=', userId)
-      .execute();
+    await holdUser(transaction, userId);
     return work(transaction);
   });
 

@@ -10,6 +10,7 @@ import {
   answers,
   boolean,
   day,
+  idParams,
   listOf,
   matching,
   number,
@@ -74,7 +75,7 @@ export const sessionRoutes = async (app) => {
     {
       schema: {
         summary: 'Delete a session',
-        params: object({ id: text(64) }),
+        params: idParams,
         response: answers(),
       },
     },

@@ -4,6 +4,7 @@ import { found } from '../http/refuse.js';
 import {
   answers,
   boolean,
+  idParams,
   listOf,
   number,
   object,
@@ -15,7 +16,7 @@ import {
 import { membershipStatus, userFields } from '../membership/schemas.js';
 import { decideMany, decideOne, noteSeenNumbers } from './decisions.js';
 import { searchPeople } from './people.js';
-import { idParams, pagingFields } from './schemas.js';
+import { pagingFields } from './schemas.js';
 
 const NOTING_MS = 100;
 

@@ -14,21 +14,14 @@ export const heldToChange = (trx, query) => (isPostgres(trx) ? query.forNoKeyUpd
 
 export const selectUser = (db, id) => db.selectFrom('users').selectAll().where('id', '=', id);
 
-const asCaller = (db, { id, facilityId }, { hasRight, code }, work) =>
-  atomically(db, async (trx) => {
-    const caller =
-      (await held(trx, selectUser(trx, id)).executeTakeFirst()) ?? refuse('signed_out');
-    if (!hasRight(caller) || caller.facilityId !== facilityId) refuse(code);
-    return work(trx);
-  });
-
 /** Runs `work(trx)` while `coach` is still staff of the facility that the request found them at. */
 export const asStaff = (db, coach, work) =>
-  asCaller(db, coach, { hasRight: isStaff, code: 'not_staff' }, work);
-
-/** Runs `work(trx)` while `member` is still verified at the facility that the request found. */
-export const asVerified = (db, member, work) =>
-  asCaller(db, member, { hasRight: isVerified, code: 'not_verified' }, work);
+  atomically(db, async (trx) => {
+    const caller =
+      (await held(trx, selectUser(trx, coach.id)).executeTakeFirst()) ?? refuse('signed_out');
+    if (!isStaff(caller) || caller.facilityId !== coach.facilityId) refuse('not_staff');
+    return work(trx);
+  });
 
 /** Runs `work(trx, member)` while `coach` is staff and `userId` is verified at their facility. */
 export const asStaffOf = (db, coach, userId, work) =>

@@ -6,7 +6,7 @@ import { callRoute } from '../testing/callRoute.js';
 import { accepted, openGym, Q1, refused } from '../testing/gym.js';
 import { registeredRoutes } from '../testing/routes.js';
 import { sampleCalls } from '../testing/sampleCalls.js';
-import { asStaff, asVerified } from './rights.js';
+import { asStaffOf } from './rights.js';
 
 /** `meanwhile(change)` makes that change after the next request's caller has passed the guard. */
 const openRacingGym = async (t) => {
@@ -83,22 +83,22 @@ test('no staff write lands once its coach is removed or moved', async (t) => {
 
 test('a right cannot be taken away in the middle of the write that uses it', async (t) => {
   const { db, home, away, addCoach, addMember } = await openGym(t);
-  const [coach, member] = [await addCoach(), await addMember()];
-  for (const [as, { id }, takeAway] of [
-    [asStaff, coach, () => removeStaff(db, coach.email)],
-    [asVerified, member, () => askToJoin(member, away)],
+  for (const takeAway of [
+    (coach) => removeStaff(db, coach.email),
+    (coach, member) => askToJoin(member, away),
   ]) {
-    const caller = { id, facilityId: home.id };
+    const [coach, member] = [await addCoach(), await addMember()];
+    const asCoach = (work) => asStaffOf(db, { id: coach.id, facilityId: home.id }, member.id, work);
     const order = [];
     let taking;
-    await as(db, caller, async () => {
-      taking = takeAway().then(() => order.push('taken away'));
+    await asCoach(async () => {
+      taking = takeAway(coach, member).then(() => order.push('taken away'));
       await sleep(100);
       order.push('written');
     });
     await taking;
     assert.deepEqual(order, ['written', 'taken away']);
-    await assert.rejects(as(db, caller, assert.fail), { name: 'RefusalError' });
+    await assert.rejects(asCoach(assert.fail), { name: 'RefusalError' });
   }
 });
 

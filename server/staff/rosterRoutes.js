@@ -5,6 +5,7 @@ import { found } from '../http/refuse.js';
 import {
   answers,
   division,
+  idParams,
   listOf,
   matching,
   number,
@@ -21,7 +22,7 @@ import { asSeenByStaff, scoreForStaff } from '../scores/staffView.js';
 import { openLateEntries } from './lateEntries.js';
 import { rosterOf, withUserFields } from './people.js';
 import { rosterPage, rosterTotals } from './roster.js';
-import { idParams, lateEntry, pagingFields } from './schemas.js';
+import { lateEntry, pagingFields } from './schemas.js';
 
 const PAGE = { usual: 50, most: 500 };
 

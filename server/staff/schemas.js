@@ -2,8 +2,6 @@ import { matching, object, string, text } from '../http/schemas.js';
 
 export const lateEntry = object({ userId: string, cycleId: string, expiresAt: string });
 
-export const idParams = object({ id: text(64) });
-
 export const pagingFields = {
   q: text(100),
   after: text(300),

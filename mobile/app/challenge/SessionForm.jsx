@@ -5,6 +5,7 @@ import {
   weekdayDate,
 } from '@fitness-benchmark-tracker/rules';
 import { useState } from 'react';
+import AboveKeyboard from '../../components/AboveKeyboard';
 import Button from '../../components/Button';
 import Card from '../../components/Card';
 import DayPicker from '../../components/DayPicker';
@@ -67,14 +68,16 @@ const SessionForm = ({ isListed }) => {
         {isPicking && (
           <DayPicker chosen={[pickedDate ?? today]} today={today} last={today} onPick={pick} />
         )}
-        <NumberField
-          label="Minutes"
-          limit={SESSION_MINUTES}
-          step={5}
-          onSubmitEditing={log}
-          {...minutes.input}
-        />
-        <Button label="Log session" onPress={log} />
+        <AboveKeyboard>
+          <NumberField
+            label="Minutes"
+            limit={SESSION_MINUTES}
+            step={5}
+            onSubmitEditing={log}
+            {...minutes.input}
+          />
+          <Button label="Log session" onPress={log} />
+        </AboveKeyboard>
       </Card>
       <WriteNotice write={write} title="Session not logged" />
       {!isChanged && isListed(last.id) && <SessionLogged key={last.id} session={last} />}

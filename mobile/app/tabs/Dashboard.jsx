@@ -15,6 +15,7 @@ import NamePrompt from '../membership/NamePrompt';
 import MovementRings from '../records/MovementRings';
 import NewRecords from '../records/NewRecords';
 import BenchmarkAlertsOffer from '../reminders/BenchmarkAlertsOffer';
+import StaffRow from '../staff/StaffRow';
 import TabScreen from './TabScreen';
 
 const HabitSummary = () => (
@@ -46,6 +47,7 @@ const Dashboard = () => {
   const blocks = openCycleIds(me).length > 0 ? WHILE_TESTING : BETWEEN_TESTS;
   return (
     <TabScreen membersOnly eyebrow={cycleStatus(me)} title="Dashboard">
+      <StaffRow />
       <NewRecords />
       {blocks.map((parts, order) => (
         <RiseIn key={order} order={order}>
