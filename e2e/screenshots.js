@@ -11,10 +11,13 @@ import { showIn, takeTour, TOURS } from './support/tour.js';
 
 const IN_README = [
   'dashboard-dark',
+  'clock-dark',
   'log-score-dark',
   'new-pr-dark',
   'movement-light',
+  'recap-light',
   'habits-light',
+  'class-light',
 ];
 const SETTLE_MS = 200;
 

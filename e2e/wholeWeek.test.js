@@ -73,7 +73,7 @@ scene(
     await phone.tap('Back');
 
     const download = phone.page.waitForEvent('download');
-    await phone.tap('Export Q1 2027');
+    await phone.tap(/^Export Q1\s2027/);
     const csv = await readFile(await (await download).path(), 'utf8');
     const rows = Papa.parse(csv, { header: true, skipEmptyLines: true }).data;
     assert.equal(rows.length, everyone.length);

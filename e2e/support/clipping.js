@@ -18,18 +18,24 @@ export const findClippedText = () => {
     const node = walker.currentNode;
     const element = node.parentElement;
     if (!/\w/.test(node.data) || !element.checkVisibility({ visibilityProperty: true })) continue;
-    const range = document.createRange();
-    range.selectNode(node);
-    const text = range.getBoundingClientRect();
+    // Word by word, since the space at which a line wraps hangs past its box.
+    const words = [...node.data.matchAll(/\S+/g)].map(({ 0: word, index }) => {
+      const range = document.createRange();
+      range.setStart(node, index);
+      range.setEnd(node, index + word.length);
+      return range.getBoundingClientRect();
+    });
     const boxes = [
       clippingBoxOf(element),
       element.closest('button, [role=radio], [role=tab], [role=group]'),
     ];
     const isOutside = (box) => {
       const { left, right } = box.getBoundingClientRect();
-      return text.left < left - SLACK || text.right > right + SLACK;
+      return words.some(
+        (word) => word.width > 0 && (word.left < left - SLACK || word.right > right + SLACK),
+      );
     };
-    if (text.width > 0 && boxes.filter(Boolean).some(isOutside)) faults.push(node.data);
+    if (boxes.filter(Boolean).some(isOutside)) faults.push(node.data);
   }
 
   for (const input of document.querySelectorAll('input:not([role=switch]), textarea')) {

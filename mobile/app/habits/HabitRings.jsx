@@ -20,7 +20,12 @@ const HabitRing = ({ habit: { id, name }, count, isChosen, onChoose }) => {
   const styles = useStyles();
   const label = `${name}: ${count} of ${HABIT_RING_DAYS} days`;
   const face = (
-    <>
+    <View
+      accessible
+      role="img"
+      aria-label={isChosen ? `${label}, shown alone` : label}
+      style={[styles.habit, isChosen && styles.chosen]}
+    >
       <Ring percent={percentOf(count, HABIT_RING_DAYS)} size={48}>
         <Icon name={HABIT_ICONS[id]} size={18} tone="text" />
       </Ring>
@@ -28,21 +33,14 @@ const HabitRing = ({ habit: { id, name }, count, isChosen, onChoose }) => {
       <AppText kind="small" tone={isChosen ? 'text' : 'secondary'}>
         {name}
       </AppText>
-    </>
+    </View>
   );
+  if (!onChoose) return face;
 
-  return onChoose ? (
-    <Touchable
-      aria-label={isChosen ? `${label}, shown alone` : label}
-      style={[styles.habit, isChosen && styles.chosen]}
-      onPress={() => onChoose(isChosen ? null : id)}
-    >
+  return (
+    <Touchable style={styles.choice} onPress={() => onChoose(isChosen ? null : id)}>
       {face}
     </Touchable>
-  ) : (
-    <View accessible role="img" aria-label={label} style={styles.habit}>
-      {face}
-    </View>
   );
 };
 
@@ -75,6 +73,7 @@ const useStyles = themedStyles((theme) => ({
     paddingVertical: 6,
     borderRadius: corner.m,
   },
+  choice: { flexGrow: 1 },
   chosen: { backgroundColor: theme.tints.accent },
 }));
 

@@ -14,7 +14,7 @@ const NARROWEST = 120;
 const standingOf = (movement, score, draft) => {
   if (draft) {
     const figure = draftText(draft);
-    const words = { note: `Not saved · ${figure}`, spoken: `${figure}, not saved` };
+    const words = { note: `${figure} · Not saved`, spoken: `${figure}, not saved` };
     return { icon: 'alert-circle-outline', tone: 'warning', ...words };
   }
   if (!score) return { icon: 'circle-outline', tone: 'secondary', note: 'To do', spoken: 'to do' };

@@ -6,13 +6,11 @@ import {
   isWeekOpen,
   nextWeekToOpen,
   shortDate,
-  weekDates,
 } from '@fitness-benchmark-tracker/rules';
 import { useNavigation } from '@react-navigation/native';
 import Button from '../../components/Button';
 import Card from '../../components/Card';
 import ListRow from '../../components/ListRow';
-import Row from '../../components/Row';
 import { useMe } from '../../data/me';
 import { useScoreDrafts } from '../../data/scoreDrafts';
 import { momentText } from '../../utils/format';
@@ -67,11 +65,14 @@ const NextWeek = () => {
       : `Next benchmark week opens ${shortDate(next.benchmarkWeekStart)}`;
   const wait = countText(daysBetween(me.today, next.benchmarkWeekStart), 'day');
   return (
-    <ListRow icon="calendar-clock" title={title} subtitle={`In ${wait} · ${weekDates(next)}`}>
-      <Row>
-        <PracticeButton kind="link" compact />
-      </Row>
-    </ListRow>
+    <>
+      <ListRow
+        icon="calendar-clock"
+        title={title}
+        subtitle={`In ${wait} · Ends ${shortDate(next.benchmarkWeekEnd)}`}
+      />
+      <PracticeButton compact />
+    </>
   );
 };
 

@@ -1,7 +1,6 @@
 import { useEffect } from 'react';
 import { AccessibilityInfo, StyleSheet, View } from 'react-native';
 import AppText from '../../components/AppText';
-import Pill from '../../components/Pill';
 import { space } from '../../constants/theme';
 import { joinFacts } from '../../utils/format';
 import BannerFrame from './BannerFrame';
@@ -29,7 +28,11 @@ const RecordMoment = ({ record, onDismiss }) => {
         <AppText kind="strong" centered>
           {margin}
         </AppText>
-        {caveat && <Pill tone="secondary" label={caveat} />}
+        {caveat && (
+          <AppText kind="note" centered>
+            {caveat}
+          </AppText>
+        )}
       </View>
     </BannerFrame>
   );

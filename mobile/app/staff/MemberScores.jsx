@@ -1,5 +1,6 @@
 import { cycleName, personalRecord, scoreText } from '@fitness-benchmark-tracker/rules';
 import { useState } from 'react';
+import { StyleSheet } from 'react-native';
 import AppText from '../../components/AppText';
 import Button from '../../components/Button';
 import Card from '../../components/Card';
@@ -38,14 +39,12 @@ const MemberScores = ({ movement, cycleId, scores, goal }) => {
         )}
       </Row>
       {(isWhole ? others : others.slice(0, FIRST_SHOWN)).map((score) => (
-        <Row key={score.id} spread wraps rowGap={0}>
-          <AppText kind="note" tone="secondary">
+        <Row key={score.id} wraps rowGap={0}>
+          <AppText kind="note" tone="secondary" style={styles.quarter}>
             {cycleName(score.cycleId)}
           </AppText>
-          <Row wraps>
-            {recordPill(score)}
-            <AppText kind="strong">{textOf(score)}</AppText>
-          </Row>
+          {recordPill(score)}
+          <AppText kind="strong">{textOf(score)}</AppText>
         </Row>
       ))}
       {!isWhole && others.length > FIRST_SHOWN && (
@@ -60,5 +59,7 @@ const MemberScores = ({ movement, cycleId, scores, goal }) => {
     </Card>
   );
 };
+
+const styles = StyleSheet.create({ quarter: { flexGrow: 1 } });
 
 export default MemberScores;
