@@ -15,7 +15,7 @@ const yearOf = (cycleId) => Number(cycleId.slice(0, 4));
 const quarterOf = (cycleId) => Number(cycleId[7]);
 
 /** Carries its network-default benchmark week; a facility's own week replaces those two fields. */
-const cycleAt = (quartersSinceYearZero) => {
+const buildCycle = (quartersSinceYearZero) => {
   const year = Math.floor(quartersSinceYearZero / 4);
   const quarter = (quartersSinceYearZero % 4) + 1;
   const startDate = `${year}-${String(quarter * 3 - 2).padStart(2, '0')}-01`;
@@ -29,6 +29,14 @@ const cycleAt = (quartersSinceYearZero) => {
     benchmarkWeekStart: addDays(endDate, -DEFAULT_WEEK_DAYS),
     benchmarkWeekEnd: addDays(endDate, -1),
   };
+};
+
+// Date arithmetic is slow, and a request or a screen asks for the same few cycles many times.
+const built = new Map();
+
+const cycleAt = (number) => {
+  if (!built.has(number)) built.set(number, Object.freeze(buildCycle(number)));
+  return built.get(number);
 };
 
 const cycleNumber = (cycleId) => yearOf(cycleId) * 4 + quarterOf(cycleId) - 1;

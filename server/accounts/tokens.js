@@ -1,4 +1,5 @@
 import { DAY_MS } from '#rules';
+import { batched } from '../database/batched.js';
 import { refuse } from '../http/refuse.js';
 import { instant } from '../time.js';
 import { fingerprint, keyedHash, newSecret } from './secrets.js';
@@ -73,16 +74,19 @@ const renewSoon = (db, tokenHash, now) => {
     .then(done, done);
 };
 
-/** What every route needs to know of its caller, or null for a token that is unknown or expired. */
-export const memberForToken = async (db, token, now) => {
-  const member = await db
+const holderOf = batched('tokenHash', (db, hashes) =>
+  db
     .selectFrom('tokens')
     .innerJoin('users', 'users.id', 'tokens.userId')
     .leftJoin('facilities', 'facilities.id', 'users.facilityId')
     .select(['users.id', 'role', 'facilityId', 'membershipStatus', 'waterGoalMl', 'timeZone'])
     .select(['hash as tokenHash', 'expiresAt', 'reviewEndsAt'])
-    .where('hash', '=', fingerprint(token))
-    .executeTakeFirst();
+    .where('hash', 'in', hashes),
+);
+
+/** What every route needs to know of its caller, or null for a token that is unknown or expired. */
+export const memberForToken = async (db, token, now) => {
+  const member = await holderOf(db, fingerprint(token));
   if (!member || hasEnded(member, now)) return null;
   const lifeLeftMs = Date.parse(member.expiresAt) - now;
   if (lifeLeftMs <= 0) return null;
