@@ -14,7 +14,7 @@ const FILL = { duration: 700, easing: Easing.out(Easing.cubic) };
 const AnimatedCircle = Animated.createAnimatedComponent(Circle);
 
 /** Fills from the top to `percent`. What it holds goes in the middle. */
-const Ring = ({ percent, size, children }) => {
+const Ring = ({ percent, size, startsFilled, children }) => {
   const theme = useTheme();
   const strokeWidth = Math.round(size / 10);
   const circle = {
@@ -26,7 +26,7 @@ const Ring = ({ percent, size, children }) => {
   };
   const length = 2 * Math.PI * circle.r;
 
-  const filled = useSharedValue(0);
+  const filled = useSharedValue(startsFilled ? percent : 0);
   useEffect(() => {
     filled.set(withTiming(percent ?? 0, FILL));
   }, [filled, percent]);

@@ -1,3 +1,4 @@
+import { memo } from 'react';
 import { View } from 'react-native';
 import { PAGE_WIDTH, space } from '../constants/theme';
 import { themedStyles } from '../context/ThemeContext';
@@ -15,36 +16,37 @@ const ICONS = {
   Profile: { selected: 'account', other: 'account-outline' },
 };
 
-const TabBar = ({ state, navigation, insets }) => {
-  const styles = useStyles();
+const Tab = memo(function Tab({ route: { key, name }, isSelected, navigation }) {
+  const tone = isSelected ? 'accent' : 'secondary';
   // Screens listen for this, such as to scroll to the top when their own tab is tapped.
-  const press = ({ key, name }) => {
+  const press = () => {
     const event = navigation.emit({ type: 'tabPress', target: key, canPreventDefault: true });
     if (!event.defaultPrevented) navigation.navigate(name);
   };
 
   return (
+    <Touchable role="tab" aria-selected={isSelected} style={useStyles().tab} onPress={press}>
+      <Icon name={ICONS[name][isSelected ? 'selected' : 'other']} size={24} tone={tone} />
+      <AppText kind="small" tone={tone} inFixedShape numberOfLines={1} adjustsFontSizeToFit>
+        {name}
+      </AppText>
+    </Touchable>
+  );
+});
+
+const TabBar = ({ state, navigation, insets }) => {
+  const styles = useStyles();
+  return (
     <View role="navigation" style={[styles.dock, { bottom: Math.max(insets.bottom, space.m) }]}>
       <View role="tablist" style={styles.bar}>
-        {state.routes.map((route, index) => {
-          const { name } = route;
-          const isSelected = index === state.index;
-          const tone = isSelected ? 'accent' : 'secondary';
-          return (
-            <Touchable
-              key={name}
-              role="tab"
-              aria-selected={isSelected}
-              style={styles.tab}
-              onPress={() => press(route)}
-            >
-              <Icon name={ICONS[name][isSelected ? 'selected' : 'other']} size={24} tone={tone} />
-              <AppText kind="small" tone={tone} inFixedShape numberOfLines={1} adjustsFontSizeToFit>
-                {name}
-              </AppText>
-            </Touchable>
-          );
-        })}
+        {state.routes.map((route, index) => (
+          <Tab
+            key={route.key}
+            route={route}
+            isSelected={index === state.index}
+            navigation={navigation}
+          />
+        ))}
       </View>
     </View>
   );

@@ -18,7 +18,9 @@ export const createDraftStore = (storage) => {
   let lastWrite = storage
     .readJson(DRAFTS_PART)
     .catch(() => null)
-    .then((stored) => show({ entries: { ...stored, ...snapshot.entries }, isLoaded: true }));
+    .then((stored) =>
+      show({ isLoaded: true, ...(stored && { entries: { ...stored, ...snapshot.entries } }) }),
+    );
 
   const write = async () => {
     const isKept = await storage.writeJson(DRAFTS_PART, snapshot.entries).then(

@@ -1,5 +1,16 @@
-import About from './About';
-import ChangeEmail from './ChangeEmail';
-import ChangePassword from './ChangePassword';
+const About = () => require('./About').default;
 
-export default { everyone: { About, ChangeEmail, ChangePassword } };
+export default {
+  signedOut: {
+    Welcome: () => require('./Welcome').default,
+    SignUp: () => require('./SignUp').default,
+    SignIn: () => require('./SignIn').default,
+    ResetPassword: () => require('./ResetPassword').default,
+    About,
+  },
+  everyone: {
+    About,
+    ChangeEmail: () => require('./ChangeEmail').default,
+    ChangePassword: () => require('./ChangePassword').default,
+  },
+};

@@ -1,3 +1,1 @@
-import Challenge from './Challenge';
-
-export default { verified: { Challenge } };
+export default { verified: { Challenge: () => require('./Challenge').default } };

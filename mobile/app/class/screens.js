@@ -1,4 +1,6 @@
-import ClassScores from './ClassScores';
-import CoachedClass from './CoachedClass';
-
-export default { staff: { CoachedClass, ClassScores } };
+export default {
+  staff: {
+    CoachedClass: () => require('./CoachedClass').default,
+    ClassScores: () => require('./ClassScores').default,
+  },
+};

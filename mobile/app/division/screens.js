@@ -1,3 +1,1 @@
-import Division from './Division';
-
-export default { verified: { Division } };
+export default { verified: { Division: () => require('./Division').default } };

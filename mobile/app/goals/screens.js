@@ -1,4 +1,6 @@
-import Goals from './Goals';
-import SuggestedGoals from './SuggestedGoals';
-
-export default { verified: { Goals, SuggestedGoals } };
+export default {
+  verified: {
+    Goals: () => require('./Goals').default,
+    SuggestedGoals: () => require('./SuggestedGoals').default,
+  },
+};

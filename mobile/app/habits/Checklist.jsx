@@ -7,7 +7,7 @@ import {
   shortDate,
   waterAfter,
 } from '@fitness-benchmark-tracker/rules';
-import { useState } from 'react';
+import { memo, useState } from 'react';
 import { View } from 'react-native';
 import Card from '../../components/Card';
 import CheckRow from '../../components/CheckRow';
@@ -35,8 +35,8 @@ const UntickDialog = ({ date, onConfirm, onCancel }) => {
   );
 };
 
-// A component of its own, so that a tap redraws one row and not five.
-const HabitCheck = ({ date, habit, isDone, asksFirst }) => {
+// So that a tap redraws one row and not five: the compiler memoises nothing inside a `map`.
+const HabitCheck = memo(function HabitCheck({ date, habit, isDone, asksFirst }) {
   const tick = useTickHabit();
   // The dialog keeps the day that it was opened on, through midnight.
   const [askedOn, setAskedOn] = useState(null);
@@ -66,7 +66,7 @@ const HabitCheck = ({ date, habit, isDone, asksFirst }) => {
       )}
     </>
   );
-};
+});
 
 /** A day's five habits. With no `date`, today's. */
 const Checklist = ({ date }) => {

@@ -26,7 +26,7 @@ const HabitRing = ({ habit: { id, name }, count, isChosen, onChoose }) => {
       aria-label={isChosen ? `${label}, shown alone` : label}
       style={[styles.habit, isChosen && styles.chosen]}
     >
-      <Ring percent={percentOf(count, HABIT_RING_DAYS)} size={48}>
+      <Ring startsFilled percent={percentOf(count, HABIT_RING_DAYS)} size={48}>
         <Icon name={HABIT_ICONS[id]} size={18} tone="text" />
       </Ring>
       <AppText kind="pill">{`${count}/${HABIT_RING_DAYS}`}</AppText>

@@ -1,3 +1,1 @@
-import StepsAndSleep from './StepsAndSleep';
-
-export default { verified: { StepsAndSleep } };
+export default { verified: { StepsAndSleep: () => require('./StepsAndSleep').default } };

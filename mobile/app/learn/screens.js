@@ -1,3 +1,1 @@
-import Guide from './Guide';
-
-export default { everyone: { Guide } };
+export default { everyone: { Guide: () => require('./Guide').default } };

@@ -1,5 +1,7 @@
-import Practice from '../clock/Practice';
-import EditScore from './EditScore';
-import LogScore from './LogScore';
-
-export default { verified: { LogScore, EditScore, Practice } };
+export default {
+  verified: {
+    LogScore: () => require('./LogScore').default,
+    EditScore: () => require('./EditScore').default,
+    Practice: () => require('../clock/Practice').default,
+  },
+};

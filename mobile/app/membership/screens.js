@@ -1,4 +1,6 @@
-import Facility from './Facility';
-import Name from './Name';
-
-export default { everyone: { Facility, Name } };
+export default {
+  everyone: {
+    Facility: () => require('./Facility').default,
+    Name: () => require('./Name').default,
+  },
+};

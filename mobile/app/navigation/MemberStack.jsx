@@ -1,5 +1,4 @@
 import { isStaff, isVerified } from '@fitness-benchmark-tracker/rules';
-import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import { useMe } from '../../data/me';
 import { useRightsWatch } from '../../data/rights';
 import account from '../account/screens';
@@ -15,10 +14,8 @@ import program from '../program/screens';
 import recap from '../recap/screens';
 import records from '../records/screens';
 import staff from '../staff/screens';
-import Navigation, { NO_HEADER } from './Navigation';
+import Navigation from './Navigation';
 import Tabs from './Tabs';
-
-const Stack = createNativeStackNavigator();
 
 // Each flow lists its screens by who may open them: `everyone`, `verified` or `staff`.
 const FLOWS = [
@@ -39,7 +36,7 @@ const FLOWS = [
 
 const screensFor = (user) =>
   Object.assign(
-    { Tabs },
+    { Tabs: () => Tabs },
     ...FLOWS.flatMap((flow) => [
       flow.everyone,
       isVerified(user) && flow.verified,
@@ -49,18 +46,9 @@ const screensFor = (user) =>
 
 // A screen that leaves the list closes by itself, so losing a right never strands anyone on it.
 const MemberStack = () => {
-  const screens = screensFor(useMe().user);
+  const { user } = useMe();
   useRightsWatch();
-
-  return (
-    <Navigation home="Tabs">
-      <Stack.Navigator screenOptions={NO_HEADER}>
-        {Object.entries(screens).map(([name, component]) => (
-          <Stack.Screen key={name} name={name} component={component} />
-        ))}
-      </Stack.Navigator>
-    </Navigation>
-  );
+  return <Navigation screens={screensFor(user)} />;
 };
 
 export default MemberStack;

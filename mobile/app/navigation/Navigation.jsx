@@ -1,4 +1,5 @@
 import { findFocusedRoute, NavigationContainer } from '@react-navigation/native';
+import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import * as SplashScreen from 'expo-splash-screen';
 import { Platform } from 'react-native';
 import { enableScreens } from 'react-native-screens';
@@ -19,8 +20,15 @@ const browserHistory = (home) => ({
 
 export const NO_HEADER = { headerShown: false };
 
-const Navigation = ({ home, children }) => {
+const Stack = createNativeStackNavigator();
+
+/**
+ * A stack of `screens` by name, which opens on the first. Each is behind a function, so that its
+ * module does not run until it is opened.
+ */
+const Navigation = ({ screens }) => {
   const theme = useTheme();
+  const [home] = Object.keys(screens);
   return (
     <NavigationContainer
       theme={navigationThemeFor(theme)}
@@ -28,7 +36,11 @@ const Navigation = ({ home, children }) => {
       documentTitle={{ enabled: false }}
       onReady={SplashScreen.hide}
     >
-      {children}
+      <Stack.Navigator screenOptions={NO_HEADER}>
+        {Object.entries(screens).map(([name, getComponent]) => (
+          <Stack.Screen key={name} name={name} getComponent={getComponent} />
+        ))}
+      </Stack.Navigator>
       <PrivacyLink />
     </NavigationContainer>
   );

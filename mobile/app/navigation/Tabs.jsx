@@ -1,17 +1,26 @@
 import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
+import { useIsFocused } from '@react-navigation/native';
+import DrawnInTurn from '../../components/DrawnInTurn';
 import TabBar from '../../components/TabBar';
 import { useNextStepPrompt } from '../recap/useNextStepPrompt';
-import Benchmarks from '../tabs/Benchmarks';
-import Dashboard from '../tabs/Dashboard';
-import Habits from '../tabs/Habits';
-import Learn from '../tabs/Learn';
-import Profile from '../tabs/Profile';
-import DrawnAhead from './DrawnAhead';
 import { NO_HEADER } from './Navigation';
 
 const Tab = createBottomTabNavigator();
 
+const TABS = {
+  Dashboard: () => require('../tabs/Dashboard').default,
+  Benchmarks: () => require('../tabs/Benchmarks').default,
+  Habits: () => require('../tabs/Habits').default,
+  Learn: () => require('../tabs/Learn').default,
+  Profile: () => require('../tabs/Profile').default,
+};
+
 const OPTIONS = { ...NO_HEADER, lazy: false };
+
+// A tab is built before it is opened, so that the first visit only has to show it.
+const DrawnAhead = ({ children }) => (
+  <DrawnInTurn isNeeded={useIsFocused()}>{children}</DrawnInTurn>
+);
 
 const drawAhead = ({ children }) => <DrawnAhead>{children}</DrawnAhead>;
 const drawTabBar = (props) => <TabBar {...props} />;
@@ -20,11 +29,9 @@ const Tabs = () => {
   useNextStepPrompt();
   return (
     <Tab.Navigator screenOptions={OPTIONS} screenLayout={drawAhead} tabBar={drawTabBar}>
-      <Tab.Screen name="Dashboard" component={Dashboard} />
-      <Tab.Screen name="Benchmarks" component={Benchmarks} />
-      <Tab.Screen name="Habits" component={Habits} />
-      <Tab.Screen name="Learn" component={Learn} />
-      <Tab.Screen name="Profile" component={Profile} />
+      {Object.entries(TABS).map(([name, getComponent]) => (
+        <Tab.Screen key={name} name={name} getComponent={getComponent} />
+      ))}
     </Tab.Navigator>
   );
 };

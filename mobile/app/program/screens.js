@@ -1,5 +1,7 @@
-import ProgramEditor from './ProgramEditor';
-import TargetEditor from './TargetEditor';
-import WeekEditor from './WeekEditor';
-
-export default { staff: { ProgramEditor, TargetEditor, WeekEditor } };
+export default {
+  staff: {
+    ProgramEditor: () => require('./ProgramEditor').default,
+    TargetEditor: () => require('./TargetEditor').default,
+    WeekEditor: () => require('./WeekEditor').default,
+  },
+};

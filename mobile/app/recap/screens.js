@@ -1,4 +1,6 @@
-import Recap from './Recap';
-import WeekSummary from './WeekSummary';
-
-export default { verified: { Recap, WeekSummary } };
+export default {
+  verified: {
+    Recap: () => require('./Recap').default,
+    WeekSummary: () => require('./WeekSummary').default,
+  },
+};

@@ -1,3 +1,1 @@
-import Movement from './Movement';
-
-export default { verified: { Movement } };
+export default { verified: { Movement: () => require('./Movement').default } };

@@ -1,7 +1,9 @@
-import LateEntry from './LateEntry';
-import Members from './Members';
-import Roster from './Roster';
-import RosterMember from './RosterMember';
-import StaffHome from './StaffHome';
-
-export default { staff: { StaffHome, Members, Roster, RosterMember, LateEntry } };
+export default {
+  staff: {
+    StaffHome: () => require('./StaffHome').default,
+    Members: () => require('./Members').default,
+    Roster: () => require('./Roster').default,
+    RosterMember: () => require('./RosterMember').default,
+    LateEntry: () => require('./LateEntry').default,
+  },
+};

@@ -1,5 +1,6 @@
 import { HABIT_RING_DAYS } from '@fitness-benchmark-tracker/rules';
 import Card from '../../components/Card';
+import DrawnInTurn from '../../components/DrawnInTurn';
 import RiseIn from '../../components/RiseIn';
 import { useMe } from '../../data/me';
 import { cycleStatus, openCycleIds } from '../../utils/program';
@@ -42,6 +43,8 @@ const BETWEEN_TESTS = [
   [ChallengeRow, HabitSummary, HealthReadouts, MovementRings],
 ];
 
+const BLOCKS_ON_FIRST_SCREEN = 2;
+
 const Dashboard = () => {
   const me = useMe();
   const blocks = openCycleIds(me).length > 0 ? WHILE_TESTING : BETWEEN_TESTS;
@@ -50,11 +53,13 @@ const Dashboard = () => {
       <StaffRow />
       <NewRecords />
       {blocks.map((parts, order) => (
-        <RiseIn key={order} order={order}>
-          {parts.map((Part, index) => (
-            <Part key={index} />
-          ))}
-        </RiseIn>
+        <DrawnInTurn key={order} isNeeded={order < BLOCKS_ON_FIRST_SCREEN}>
+          <RiseIn order={order}>
+            {parts.map((Part, index) => (
+              <Part key={index} />
+            ))}
+          </RiseIn>
+        </DrawnInTurn>
       ))}
     </TabScreen>
   );
