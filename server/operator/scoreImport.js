@@ -1,13 +1,12 @@
 import { randomUUID } from 'node:crypto';
 import { numberKey } from '#rules';
 import { atomically } from '../database/conflicts.js';
+import { insertAll } from '../database/insertAll.js';
 import { recordsOfFacility } from '../exports/queries.js';
 import { currentCycle } from '../program/calendar.js';
 import { instant } from '../time.js';
 import { readScoreSheet } from './scoreSheet.js';
 import { refuseIfFaulty, withoutRepeats } from './sheet.js';
-
-const ROWS_PER_INSERT = 500;
 
 const slotOf = ({ userId, cycleId, movementId = '' }) => `${userId} ${cycleId} ${movementId}`;
 
@@ -93,23 +92,10 @@ export const planScoreImport = async (db, facility, text, now) => {
   };
 };
 
-/** Gives how many rows went in. One whose slot was filled since the plan was made does not. */
-const insertAbsent = async (db, table, rows, onProgress) => {
-  let count = 0;
-  for (let start = 0; start < rows.length; start += ROWS_PER_INSERT) {
-    const batch = rows.slice(start, start + ROWS_PER_INSERT);
-    const { numInsertedOrUpdatedRows } = await db
-      .insertInto(table)
-      .values(batch)
-      .onConflict((conflict) => conflict.doNothing())
-      .executeTakeFirst();
-    count += Number(numInsertedOrUpdatedRows);
-    onProgress?.(start + batch.length, rows.length);
-  }
-  return count;
-};
-
-/** Saves all of a plan, or none. Gives how many `scores` and `divisions` were added. */
+/**
+ * Saves all of a plan, or none. Gives how many `scores` and `divisions` were added, which leaves out
+ * any whose slot was filled since the plan was made.
+ */
 export const saveScoreImport = (db, plan, now, onProgress) => {
   const at = instant(now);
   const imported = { hidden: false, recordedAt: at, version: 1, enteredBy: 'import' };
@@ -120,7 +106,7 @@ export const saveScoreImport = (db, plan, now, onProgress) => {
     lockedAt: at,
   }));
   return atomically(db, async (trx) => ({
-    divisions: await insertAbsent(trx, 'divisionChoices', divisions),
-    scores: await insertAbsent(trx, 'scores', scores, onProgress),
+    divisions: await insertAll(trx, 'divisionChoices', divisions),
+    scores: await insertAll(trx, 'scores', scores, onProgress),
   }));
 };
