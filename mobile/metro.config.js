@@ -11,11 +11,6 @@ const makeConfig = async () => {
   const trimmed = await trimFonts(join(__dirname, 'assets', 'trimmed'));
   const trimmedCopy = (path) => trimmed.get(path) ?? path;
 
-  // A module runs when it is first used, so a launch runs only what its first screen needs.
-  config.transformer.getTransformOptions = async () => ({
-    transform: { experimentalImportSupport: true, inlineRequires: true },
-  });
-
   config.resolver.resolveRequest = (context, name, platform) => {
     // Development keeps the whole fonts, so that an icon can be added while the server runs.
     if (context.dev) return context.resolveRequest(context, name, platform);
