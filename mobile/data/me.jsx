@@ -1,6 +1,6 @@
 import { clockOffset, isVerified, MINUTE_MS } from '@fitness-benchmark-tracker/rules';
 import { useQuery, useQueryClient } from '@tanstack/react-query';
-import { createContext, use, useCallback, useEffect } from 'react';
+import { createContext, use, useCallback, useDeferredValue, useEffect } from 'react';
 import { onWakeUp } from '../services/wakeUps';
 import { broughtForward } from '../utils/broughtForward';
 import { useReader } from './api';
@@ -72,3 +72,10 @@ export const MeProvider = ({ fallback, children }) => {
 };
 
 export const useMe = () => use(MeContext);
+
+/** While it `lags`, its children redraw for a change only after the rest has been painted. */
+export const LaggingMe = ({ lags, children }) => {
+  const me = useMe();
+  const deferred = useDeferredValue(me);
+  return <MeContext value={lags ? deferred : me}>{children}</MeContext>;
+};

@@ -2,6 +2,7 @@ import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
 import { useIsFocused } from '@react-navigation/native';
 import DrawnInTurn from '../../components/DrawnInTurn';
 import TabBar from '../../components/TabBar';
+import { LaggingMe } from '../../data/me';
 import { useNextStepPrompt } from '../recap/useNextStepPrompt';
 import { NO_HEADER } from './Navigation';
 
@@ -17,10 +18,15 @@ const TABS = {
 
 const OPTIONS = { ...NO_HEADER, lazy: false };
 
-// A tab is built before it is opened, so that the first visit only has to show it.
-const DrawnAhead = ({ children }) => (
-  <DrawnInTurn isNeeded={useIsFocused()}>{children}</DrawnInTurn>
-);
+// A tab out of sight is built and kept current in the background, so a visit only has to show it.
+const DrawnAhead = ({ children }) => {
+  const isFocused = useIsFocused();
+  return (
+    <LaggingMe lags={!isFocused}>
+      <DrawnInTurn isNeeded={isFocused}>{children}</DrawnInTurn>
+    </LaggingMe>
+  );
+};
 
 const drawAhead = ({ children }) => <DrawnAhead>{children}</DrawnAhead>;
 const drawTabBar = (props) => <TabBar {...props} />;
