@@ -1,10 +1,13 @@
+import { useState } from 'react';
 import { TextInput } from 'react-native-paper';
 import { corner, face, scalable, space } from '../constants/theme';
 import { themedStyles } from '../context/ThemeContext';
 
 /** Paper's input alone, with the `name` that a screen reader gives it. */
-const InputBox = ({ name, isFaulty, textStyle, ...props }) => {
+const InputBox = ({ name, isFaulty, textStyle, selectTextOnFocus, ...props }) => {
   const styles = useStyles();
+  // Selecting comes a moment after the focus, and would take a quick first digit with it.
+  const [wasBlankAtFocus, setBlankAtFocus] = useState(false);
   return (
     <TextInput
       mode="outlined"
@@ -13,6 +16,9 @@ const InputBox = ({ name, isFaulty, textStyle, ...props }) => {
       error={isFaulty}
       autoCapitalize="none"
       autoCorrect={false}
+      selectTextOnFocus={selectTextOnFocus && props.value !== '' && !wasBlankAtFocus}
+      onFocus={() => setBlankAtFocus(props.value === '')}
+      onBlur={() => setBlankAtFocus(false)}
       style={styles.box}
       outlineStyle={styles.outline}
       contentStyle={[styles.text, props.multiline && styles.paragraph, textStyle]}

@@ -1,5 +1,4 @@
 import { clampTo, rangeOf, readNumber } from '@fitness-benchmark-tracker/rules';
-import { useState } from 'react';
 import { StyleSheet } from 'react-native';
 import { CAPPED_SCALE, face, scalable } from '../constants/theme';
 import { haptics } from '../services/haptics';
@@ -35,9 +34,6 @@ const NumberField = ({
   onStep = onChangeText,
   ...props
 }) => {
-  // Selecting comes a moment after the focus, and would take a quick first digit with it.
-  const [isFirstFocusOnBlank, setFirstFocusOnBlank] = useState(props.autoFocus && value === '');
-
   const stepIn = (direction) => {
     const typed = numberIn(value, limit);
     const next = typed === undefined ? startAt : (stepFrom ?? evenSteps(step))(typed, direction);
@@ -62,8 +58,7 @@ const NumberField = ({
       inputMode={limit.whole ? 'numeric' : 'decimal'}
       maxLength={LONGEST_NUMBER}
       maxFontSizeMultiplier={large ? CAPPED_SCALE : undefined}
-      selectTextOnFocus={!isFirstFocusOnBlank}
-      onBlur={() => setFirstFocusOnBlank(false)}
+      selectTextOnFocus
       hint={rangeOf(limit)}
       before={stepper('minus', 'Decrease', -1)}
       after={stepper('plus', 'Increase', 1)}
