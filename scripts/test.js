@@ -1,10 +1,14 @@
 import { spawn } from 'node:child_process';
 import { once } from 'node:events';
 import { readdirSync } from 'node:fs';
+import { availableParallelism } from 'node:os';
 import { join } from 'node:path';
 import { ensureBrowser } from './browser.js';
 import { ensureInstalled, ROOT } from './tools.js';
 import { ensureWebBuild } from './webBuild.js';
+
+// Node and Jest leave a core free, and so would run one file at a time on a machine with two.
+const FILES_AT_ONCE = Math.max(2, availableParallelism() - 1);
 
 const testsIn = (folder, { recursive = true } = {}) =>
   readdirSync(join(ROOT, folder), { recursive })
@@ -25,7 +29,8 @@ const passes = async (args, env) => {
 
 const tool = (path, ...args) => passes([join('node_modules', path), ...args]);
 
-const nodeTests = (files, env) => passes(['--test', '--test-reporter=spec', ...files], env);
+const nodeTests = (files, env) =>
+  passes(['--test', `--test-concurrency=${FILES_AT_ONCE}`, '--test-reporter=spec', ...files], env);
 
 const onPostgres = async () => {
   const { findPostgres, startCluster } = await import('../server/testing/postgresCluster.js');
@@ -49,7 +54,8 @@ const PARTS = {
   server: () => nodeTests(testsIn('server')),
   postgres: onPostgres,
   operations: () => nodeTests(testsIn('e2e/operations').filter((file) => !needsPostgres(file))),
-  phone: () => tool('jest/bin/jest.js', '--config', 'mobile/jest.config.js'),
+  phone: () =>
+    tool('jest/bin/jest.js', '--config', 'mobile/jest.config.js', `--maxWorkers=${FILES_AT_ONCE}`),
   browser: () => {
     ensureBrowser();
     return nodeTests(testsIn('e2e', { recursive: false }));
@@ -72,11 +78,14 @@ ensureWebBuild();
 const outcomes = [];
 for (const name of names) {
   console.log(`\n== ${name}\n`);
-  outcomes.push([name, await known[name]()]);
+  const startedAt = Date.now();
+  const outcome = await known[name]();
+  outcomes.push({ name, outcome, seconds: Math.round((Date.now() - startedAt) / 1000) });
 }
 
 console.log();
-for (const [name, outcome] of outcomes) {
-  console.log(`${name.padEnd(12)}${{ true: 'passed', false: 'FAILED' }[outcome] ?? outcome}`);
+for (const { name, outcome, seconds } of outcomes) {
+  const verdict = { true: `passed in ${seconds} s`, false: 'FAILED' }[outcome] ?? outcome;
+  console.log(`${name.padEnd(12)}${verdict}`);
 }
-process.exitCode = outcomes.some(([, outcome]) => outcome === false) ? 1 : 0;
+process.exitCode = outcomes.some(({ outcome }) => outcome === false) ? 1 : 0;
