@@ -17,9 +17,12 @@ const STEP_TIMEOUT_MS = 20 * 60_000;
 
 // Under `npm test` these would point an inner npm back at the project.
 const OUTER_NPM = /^npm_(package_|lifecycle_|config_(local_prefix|prefix)$)/;
-const env = Object.fromEntries(
-  Object.entries(process.env).filter(([name]) => !OUTER_NPM.test(name)),
-);
+const env = {
+  ...Object.fromEntries(Object.entries(process.env).filter(([name]) => !OUTER_NPM.test(name))),
+  // Optimising SQLite is most of an install's time, and changes nothing that is checked here.
+  CFLAGS: '-O0',
+  CXXFLAGS: '-O0',
+};
 
 const step = (cwd, command, ...args) =>
   promisify(execFile)(command, args, { cwd, env, timeout: STEP_TIMEOUT_MS, maxBuffer: 2 ** 26 });
