@@ -55,7 +55,8 @@ const assertRuns = async (t, folder) => {
   assert.equal((await fetch(new URL(fontPath, demo.url))).status, 200);
 
   const login = { email: 'member@example.com', password: 'benchmark-demo' };
-  const body = { ...(await accepted(signIn(demo, login))), code: '123456' };
+  const { challengeId } = await accepted(signIn(demo, login));
+  const body = { challengeId, code: '123456' };
   const member = await accepted(demo.call('POST /auth/verify-code', { body }));
   assert.ok((await accepted(demo.call('GET /scores', member))).scores.length > 0);
   await succeeded(demo.stop());
