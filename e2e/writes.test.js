@@ -1,6 +1,6 @@
 import assert from 'node:assert/strict';
 import { readdirSync, readFileSync } from 'node:fs';
-import { test } from 'node:test';
+import { describe, test } from 'node:test';
 import { defaultsIn } from '../server/testing/defaultsIn.js';
 import { testWrite } from './support/writeTable.js';
 
@@ -18,4 +18,5 @@ test('every write that the app declares has a row in the table', () => {
   assert.deepEqual(declared.sort(), [...new Set(rows.map(({ write }) => write))].sort());
 });
 
-rows.forEach(testWrite);
+// The longest file, and the last to start, so it has the machine to itself.
+describe('each write', { concurrency: 2 }, () => rows.forEach(testWrite));

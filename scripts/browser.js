@@ -31,8 +31,8 @@ export const ensureBrowser = () => {
   }
 };
 
-export const launchBrowser = () =>
+export const launchBrowser = (...flags) =>
   require('playwright-core').chromium.launch({
     executablePath: findBrowser(),
-    args: ['--disable-quic'],
+    args: ['--disable-quic', ...flags],
   });

@@ -4,7 +4,8 @@ import { launchBrowser } from '../../scripts/browser.js';
 import { startGym } from './gym.js';
 import { openPhone } from './phone.js';
 
-export const browser = await launchBrowser();
+// On a machine with no graphics card, Chromium would spend a fifth of each test emulating one.
+export const browser = await launchBrowser('--disable-gpu');
 after(() => browser.close());
 
 /**
